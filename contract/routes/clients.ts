@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export const clientRefusals = {} as const;
+
+export const clientRoutes = {} as const satisfies Routes;

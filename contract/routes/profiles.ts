@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export const profileRefusals = {} as const;
+
+export const profileRoutes = {} as const satisfies Routes;

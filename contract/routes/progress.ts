@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export const progressRefusals = {} as const;
+
+export const progressRoutes = {} as const satisfies Routes;

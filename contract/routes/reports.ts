@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export const reportRefusals = {} as const;
+
+export const reportRoutes = {} as const satisfies Routes;

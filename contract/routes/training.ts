@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export const trainingRefusals = {} as const;
+
+export const trainingRoutes = {} as const satisfies Routes;

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export const videoRefusals = {} as const;
+
+export const videoRoutes = {} as const satisfies Routes;

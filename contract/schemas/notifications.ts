@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+export const notificationKind = z.enum([
+  'waitlist_offer',
+  'waitlist_promoted',
+  'hold_expired',
+  'payment_refunded',
+  'session_cancelled',
+  'session_changed',
+  'session_message',
+  'class_reminder',
+  'class_video',
+  'credits_expiring',
+  'pass_granted',
+  'pass_past_due',
+  'studio_closed',
+  'teacher_invited',
+  'teacher_left',
+  'video_comment',
+  'comment_reply',
+  'content_removed',
+  'posting_stopped',
+]);
+export type NotificationKind = z.output<typeof notificationKind>;
+
+/** Ids and plain facts. Names are looked up when a notification is shown, so none outlives its account. */
+export const notificationPayload = z
+  .object({
+    sessionId: z.string(),
+    bookingId: z.string(),
+    studioId: z.string(),
+    subscriptionId: z.string(),
+    videoId: z.string(),
+    commentId: z.string(),
+    expiresAt: z.string(),
+    credits: z.number(),
+    amountCents: z.number(),
+    currency: z.string(),
+    returned: z.enum(['credit', 'refund', 'nothing']),
+    /** What a moderator removed, and the code of the reason. */
+    content: z.enum(['video', 'comment', 'profile']),
+    reason: z.string(),
+    /** Written by the notification's author, and erased with their account. */
+    note: z.string(),
+  })
+  .partial();
+export type NotificationPayload = z.output<typeof notificationPayload>;

@@ -1,0 +1,8 @@
+create table follows (
+  user_id uuid not null references users,
+  -- A teacher or a studio.
+  target_id uuid not null,
+  created_at timestamptz not null,
+  primary key (user_id, target_id)
+);
+create index on follows (target_id);

@@ -1,0 +1,69 @@
+import { errorReply } from '@eightcount/contract/schemas/common';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from '../core/context';
+import { guard } from '../middleware/access';
+import { answerErrors } from '../middleware/errors';
+import { logRequests } from '../middleware/requestLog';
+import type { Endpoint } from './endpoint';
+import { endpoints } from './endpoints';
+
+const MAX_JSON_BYTES = 64 * 1024;
+
+function register(app: FastifyInstance, context: Context, { route, handle }: Endpoint): void {
+  app.route({
+    method: route.method,
+    url: route.path,
+    bodyLimit: route.upload?.maxBytes,
+    schema: {
+      summary: route.summary,
+      description: `Access: ${route.access}`,
+      security: route.access === 'public' ? [] : [{ bearer: [] }],
+      ...(route.upload && { consumes: [route.upload.contentType] }),
+      ...(route.params && { params: route.params }),
+      ...(route.query && { querystring: route.query }),
+      ...(route.body && { body: route.body }),
+      response: { ...(route.reply && { 200: route.reply }), '4xx': errorReply },
+    },
+    onRequest: guard(context, route.access),
+    async handler(request, reply) {
+      const { params, query, body, caller } = request;
+      const result = await handle(context, { params, query, body, ...caller, http: { request, reply } });
+      if (reply.sent) return reply;
+      return route.reply ? result : reply.code(204).send();
+    },
+  });
+}
+
+export function registerEndpoints(app: FastifyInstance, context: Context, list: Endpoint[]): void {
+  for (const each of list) register(app, context, each);
+}
+
+export async function createApi(context: Context): Promise<FastifyInstance> {
+  const { TRUSTED_PROXIES } = context.settings;
+  const app = Fastify({ bodyLimit: MAX_JSON_BYTES, trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  app.decorateRequest('caller', null);
+  answerErrors(app, context.log);
+  logRequests(app, context.log);
+
+  // Signed media links are meant to be played from anywhere.
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(multipart, { limits: { files: 1, fields: 20, fieldSize: 4096 } });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Eightcount', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  registerEndpoints(app, context, endpoints);
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  return app;
+}

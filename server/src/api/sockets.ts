@@ -1,0 +1,53 @@
+import type { Server as HttpServer } from 'node:http';
+import { id } from '@eightcount/contract/schemas/common';
+import type { SocketServer } from '../adapters/socketLive';
+import { identifyCaller } from '../controllers/auth/tokens';
+import { countSpotsLeft } from '../controllers/sessions/read';
+import type { Context } from '../core/context';
+import { Refusal } from '../core/refusal';
+
+const MAX_ROOMS_A_SOCKET = 100;
+
+export function serveSockets(context: Context, sockets: SocketServer, httpServer: HttpServer): void {
+  const { io } = sockets;
+  io.attach(httpServer);
+
+  io.use((socket, next) => {
+    // Browsers drop headers on websockets, so the same value may come in the handshake's payload.
+    const authorization = socket.handshake.headers.authorization ?? String(socket.handshake.auth.authorization);
+    identifyCaller(context, authorization).then(
+      (caller) => {
+        socket.data = caller;
+        next();
+      },
+      (error) => next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
+    );
+  });
+
+  io.on('connection', (socket) => {
+    void socket.join([`user:${socket.data.userId}`, `token:${socket.data.tokenId}`]);
+    socket.on('session:watch', (sessionId) => {
+      if (id.safeParse(sessionId).success && socket.rooms.size < MAX_ROOMS_A_SOCKET) {
+        void socket.join(`session:${sessionId}`);
+      }
+    });
+    socket.on('session:unwatch', (sessionId) => {
+      if (id.safeParse(sessionId).success) void socket.leave(`session:${sessionId}`);
+    });
+  });
+
+  async function sendSpots(sessionIds: string[]): Promise<void> {
+    const watched = sessionIds.filter((sessionId) => io.of('/').adapter.rooms.has(`session:${sessionId}`));
+    if (watched.length === 0) return;
+    for (const spots of await countSpotsLeft(context, watched)) {
+      io.local.to(`session:${spots.sessionId}`).emit('session:spots', spots);
+    }
+  }
+
+  // Counts are read one after another, so that an older count never overtakes a newer one.
+  let sending = Promise.resolve();
+  sockets.onNews(({ sessionIds, userEvents }) => {
+    for (const { userId, name, payload } of userEvents) io.local.to(`user:${userId}`).emit(name, payload as never);
+    sending = sending.then(() => sendSpots(sessionIds)).catch((err) => context.log.warn({ err }, 'spots not sent'));
+  });
+}

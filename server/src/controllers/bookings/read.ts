@@ -1,0 +1,44 @@
+import type { Booking, BookingsQuery } from '@eightcount/contract/schemas/bookings';
+import type { Page } from '@eightcount/contract/schemas/common';
+import type { Context } from '../../core/context';
+import { readCursor, toPage } from '../../core/paging';
+import { orNotFound, Refusal } from '../../core/refusal';
+import { findBooking, listBookingsOfUser, type BookingRow } from '../../queries/bookings/bookings';
+import { findSessionDetails, listSessionDetails } from '../../queries/sessions/details';
+import { presentBooking } from './present';
+
+export async function requireOwnBooking({ db }: Context, userId: string, bookingId: string): Promise<BookingRow> {
+  const booking = await findBooking(db, bookingId);
+  if (booking?.userId !== userId) throw new Refusal('not_found');
+  return booking;
+}
+
+export async function getOwnBooking(context: Context, userId: string, bookingId: string): Promise<Booking> {
+  const booking = await requireOwnBooking(context, userId, bookingId);
+  return presentBooking(context, booking, orNotFound(await findSessionDetails(context.db, booking.sessionId)));
+}
+
+export async function listOwnBookings(
+  context: Context,
+  userId: string,
+  { when, cursor, limit }: BookingsQuery,
+): Promise<Page<Booking>> {
+  const bookings = await listBookingsOfUser(context.db, userId, {
+    isUpcoming: when === 'upcoming',
+    now: context.clock.now(),
+    after: readCursor(cursor),
+    limit: limit + 1,
+  });
+  const sessions = await listSessionDetails(
+    context.db,
+    bookings.map((booking) => booking.sessionId),
+  );
+  const sessionsById = new Map(sessions.map((session) => [session.id, session]));
+
+  return toPage(
+    bookings,
+    limit,
+    (booking) => booking.startsAt,
+    (booking) => presentBooking(context, booking, orNotFound(sessionsById.get(booking.sessionId))),
+  );
+}

@@ -1,0 +1,21 @@
+import type { Context } from '../../core/context';
+import { orNotFound } from '../../core/refusal';
+import { inTransaction, type Transaction } from '../../core/transaction';
+import { findSessionDetails, type SessionDetails } from '../../queries/sessions/details';
+import { lockSession } from '../../queries/sessions/sessions';
+
+/** Every change to a session or its bookings runs in here. Those who watch the session hear of it afterwards. */
+export function withLockedSession<Result>(
+  context: Context,
+  sessionId: string,
+  work: (tx: Transaction, session: SessionDetails) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(context, async (tx) => {
+    // Two statements: one that waited for the lock would still count the bookings from before its wait.
+    await lockSession(tx.db, sessionId);
+    const session = orNotFound(await findSessionDetails(tx.db, sessionId));
+
+    tx.afterCommit(() => tx.live.sessionChanged(sessionId));
+    return work(tx, session);
+  });
+}

@@ -1,0 +1,48 @@
+import type { Role, User, UserChanges } from '@eightcount/contract/schemas/users';
+import type { Context } from '../../core/context';
+import { Refusal } from '../../core/refusal';
+import { requireKnownTimezone } from '../../core/time';
+import { inTransaction, type Transaction } from '../../core/transaction';
+import { getUser, lockUser, updateUser, type UserRow } from '../../queries/users/users';
+import { storePicture } from '../media/pictures';
+import { queueFileRemoval } from '../media/removal';
+import { presentUser } from './present';
+
+const AVATAR_SIZE = { width: 512, height: 512 };
+
+/** A request that was under way while the account was deleted must not fill it again. */
+async function lockLivingUser(tx: Transaction, userId: string): Promise<UserRow> {
+  const user = await lockUser(tx.db, userId);
+  if (user.deletedAt) throw new Refusal('signed_out');
+  return user;
+}
+
+export async function getOwnUser(context: Context, userId: string): Promise<User> {
+  return presentUser(context, await getUser(context.db, userId));
+}
+
+export async function updateOwnUser(context: Context, userId: string, changes: UserChanges): Promise<User> {
+  const { acceptsTerms, ...fields } = changes;
+  if (fields.timezone) requireKnownTimezone(fields.timezone);
+
+  return inTransaction(context, async (tx) => {
+    const user = await lockLivingUser(tx, userId);
+    const termsAcceptedAt = user.termsAcceptedAt ?? (acceptsTerms ? tx.clock.now() : null);
+    return presentUser(tx, await updateUser(tx.db, userId, { ...fields, termsAcceptedAt }));
+  });
+}
+
+export async function setOwnPicture(context: Context, userId: string, picture: Buffer | null): Promise<User> {
+  const avatarKey = picture && (await storePicture(context, picture, AVATAR_SIZE));
+
+  return inTransaction(context, async (tx) => {
+    const user = await lockLivingUser(tx, userId);
+    await queueFileRemoval(tx, [user.avatarKey]);
+    return presentUser(tx, await updateUser(tx.db, userId, { avatarKey }));
+  });
+}
+
+export async function addRole(tx: Transaction, userId: string, role: Role): Promise<void> {
+  const { roles } = await lockLivingUser(tx, userId);
+  if (!roles.includes(role)) await updateUser(tx.db, userId, { roles: [...roles, role] });
+}

@@ -1,0 +1,17 @@
+import type { Generated } from 'kysely';
+
+export interface BillingTables {
+  payments: {
+    id: Generated<string>;
+    userId: string;
+    studioId: string;
+    bookingId: string | null;
+    subscriptionId: string | null;
+    providerRef: string;
+    amountCents: number;
+    currency: string;
+    createdAt: Date;
+  };
+  refunds: { id: Generated<string>; paymentId: string; amountCents: number; createdAt: Date };
+  refundPayouts: { refundId: string; createdAt: Date };
+}

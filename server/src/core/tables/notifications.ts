@@ -1,0 +1,14 @@
+import type { NotificationKind, NotificationPayload } from '@eightcount/contract/schemas/notifications';
+import type { Generated } from 'kysely';
+
+export interface NotificationTables {
+  notifications: {
+    id: Generated<string>;
+    userId: string;
+    authorId: string | null;
+    kind: NotificationKind;
+    payload: NotificationPayload;
+    readAt: Date | null;
+    createdAt: Date;
+  };
+}

@@ -1,0 +1,3 @@
+export interface ProfileTables {
+  follows: { userId: string; targetId: string; createdAt: Date };
+}

@@ -1,0 +1,33 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { addMinutes } from 'date-fns';
+import { Refusal } from './refusal';
+
+export function requireKnownTimezone(timeZone: string): void {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+  } catch {
+    throw new Refusal('unknown_timezone');
+  }
+}
+
+export function utcOffsetMin(timezone: string, at: Date): number {
+  return tzOffset(timezone, at);
+}
+
+/** The moment when a wall clock in `timezone` shows `2027-03-23T19:00`, or the day `2027-03-23` begins. */
+export function fromWallClock(local: string, timezone: string): Date {
+  const [year = 0, month = 1, day = 1, hour = 0, minute = 0] = local.split(/[-T:]/).map(Number);
+  return new Date(new TZDate(year, month - 1, day, hour, minute, timezone).getTime());
+}
+
+/** What a wall clock in `timezone` shows at that moment, as `2027-03-23T19:00`. */
+export function toWallClock(at: Date, timezone: string): string {
+  return addMinutes(at, utcOffsetMin(timezone, at)).toISOString().slice(0, 16);
+}
+
+/** Moves a wall-clock date, with or without its time, by whole days. */
+export function addLocalDays(local: string, days: number): string {
+  const day = new Date(local.slice(0, 10));
+  day.setUTCDate(day.getUTCDate() + days);
+  return day.toISOString().slice(0, 10) + local.slice(10);
+}

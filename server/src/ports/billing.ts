@@ -1,0 +1,38 @@
+export type PurchasedItem = { kind: 'booking'; bookingId: string } | { kind: 'plan'; providerPriceId: string };
+
+/** What the provider says that a payment bought, for whom and for how much. */
+export interface Receipt {
+  providerRef: string;
+  userId: string;
+  item: PurchasedItem;
+  amountCents: number;
+  currency: string;
+}
+
+export interface Price {
+  planId: string;
+  name: string;
+  amountCents: number;
+  currency: string;
+  /** Set for a membership, which renews. */
+  periodDays: number | null;
+}
+
+export interface MembershipState {
+  status: 'active' | 'past_due' | 'cancelling' | 'ended';
+  periodEnd: Date;
+  /** Each charge after the first, oldest first. */
+  renewals: { providerRef: string; amountCents: number; paidAt: Date }[];
+}
+
+/** The server's side of a payment vendor. Every method rejects while the vendor is unreachable. */
+export interface BillingProvider {
+  findReceipt(providerRef: string): Promise<Receipt | null>;
+  findBookingReceipts(bookingId: string): Promise<Receipt[]>;
+  /** Gives the plan's `providerPriceId`. */
+  registerPrice(price: Price): Promise<string>;
+  /** Pays out once for each key, however often it is called. */
+  refund(refund: { providerRef: string; amountCents: number; idempotencyKey: string }): Promise<void>;
+  stopRenewal(providerRef: string): Promise<void>;
+  getMembership(providerRef: string): Promise<MembershipState>;
+}

@@ -1,0 +1,48 @@
+import type { CreditReason } from '@eightcount/contract/schemas/plans';
+import { sql } from 'kysely';
+import type { Database } from '../../core/database';
+import type { Row } from '../../core/tables';
+
+export type SubscriptionRow = Row<'subscriptions'>;
+
+export interface CreditChange {
+  subscriptionId: string;
+  delta: number;
+  reason: CreditReason;
+  bookingId?: string;
+  note?: string;
+}
+
+export function lockPassesAtStudio(db: Database, userId: string, studioId: string): Promise<SubscriptionRow[]> {
+  return db
+    .selectFrom('subscriptions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('studioId', '=', studioId)
+    .where('status', '<>', 'ended')
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Writes the history and the balances in one statement, so that the two can't drift apart. */
+export async function applyCreditChanges(db: Database, changes: CreditChange[], now: Date): Promise<void> {
+  const column = <Key extends keyof CreditChange>(key: Key): unknown[] => changes.map((change) => change[key] ?? null);
+
+  await sql`
+    with written as (
+      insert into credit_changes (subscription_id, delta, reason, booking_id, note, created_at)
+      select change.*, ${now}::timestamptz
+      from unnest(
+        ${column('subscriptionId')}::uuid[], ${column('delta')}::int[], ${column('reason')}::text[],
+        ${column('bookingId')}::uuid[], ${column('note')}::text[]
+      ) as change (subscription_id, delta, reason, booking_id, note)
+      join subscriptions on subscriptions.id = change.subscription_id
+      where subscriptions.credits_left is not null
+      returning subscription_id, delta
+    )
+    update subscriptions set credits_left = credits_left + total.delta
+    from (select subscription_id, sum(delta) as delta from written group by subscription_id) as total
+    where subscriptions.id = total.subscription_id
+  `.execute(db);
+}

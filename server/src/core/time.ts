@@ -24,10 +24,3 @@ export function fromWallClock(local: string, timezone: string): Date {
 export function toWallClock(at: Date, timezone: string): string {
   return addMinutes(at, utcOffsetMin(timezone, at)).toISOString().slice(0, 16);
 }
-
-/** Moves a wall-clock date, with or without its time, by whole days. */
-export function addLocalDays(local: string, days: number): string {
-  const day = new Date(local.slice(0, 10));
-  day.setUTCDate(day.getUTCDate() + days);
-  return day.toISOString().slice(0, 10) + local.slice(10);
-}

@@ -1,3 +1,4 @@
+import { addLocalDays } from '@eightcount/contract/rules/localDates';
 import type { Page } from '@eightcount/contract/schemas/common';
 import type { NewSession, Session } from '@eightcount/contract/schemas/sessions';
 import { addMinutes } from 'date-fns';
@@ -5,7 +6,7 @@ import type { Context } from '../../core/context';
 import { cellOf } from '../../core/mapCells';
 import { wholeList } from '../../core/paging';
 import { orNotFound, Refusal } from '../../core/refusal';
-import { addLocalDays, fromWallClock } from '../../core/time';
+import { fromWallClock } from '../../core/time';
 import { inTransaction } from '../../core/transaction';
 import { listSessionDetails } from '../../queries/sessions/details';
 import { insertRepeatRule, insertSessions } from '../../queries/sessions/sessions';

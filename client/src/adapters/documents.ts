@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import type { Documents } from '../ports/documents';
+
+const IOS_TYPES = { 'text/csv': 'public.comma-separated-values-text', 'application/json': 'public.json' };
+
+export const documents: Documents = {
+  async pick() {
+    // Apps label CSV files in many ways, so any file can be picked and its content decides.
+    const asset = (await getDocumentAsync()).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, sizeBytes: file.size, read: () => file.arrayBuffer() };
+  },
+  async shareFile({ name, mimeType, bytes }) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(bytes);
+    await shareAsync(file.uri, { mimeType, UTI: IOS_TYPES[mimeType] });
+  },
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};

@@ -1,0 +1,34 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import type { Files } from '../ports/files';
+
+const downloads = new Directory(Paths.document, 'downloads');
+
+export const files: Files = {
+  upload: ({ uri, url, headers, fields, onProgress, signal }) =>
+    new File(uri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      parameters: fields,
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+    }),
+  async download(url, name) {
+    downloads.create({ idempotent: true });
+    try {
+      return (await File.downloadFileAsync(url, new File(downloads, name), { idempotent: true })).size;
+    } catch (error) {
+      // Android leaves what it had written so far.
+      files.removeDownload(name);
+      throw error;
+    }
+  },
+  uriOfDownload(name) {
+    const file = new File(downloads, name);
+    return file.exists ? file.uri : null;
+  },
+  removeDownload(name) {
+    const file = new File(downloads, name);
+    if (file.exists) file.delete();
+  },
+};

@@ -1,0 +1,27 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import i18n from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import type { FailureCode } from '../core/failure';
+import { de } from './de';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en & { errors: Record<FailureCode, string> };
+  }
+}
+
+// German has every text that English has, or this doesn't compile.
+const resources: Record<string, typeof en> = { en, de };
+
+void i18n.use(initReactI18next).init({
+  resources,
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native draws text as text.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,6 @@
+export type AccountParams = {
+  EditProfile: undefined;
+  Settings: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+};

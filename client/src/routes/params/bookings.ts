@@ -1,0 +1,4 @@
+export type BookingParams = {
+  Checkout: { sessionId: string; videoId?: string };
+  Ticket: { bookingId: string };
+};

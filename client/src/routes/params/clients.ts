@@ -1,0 +1,3 @@
+export type ClientParams = {
+  Clients: { studioId: string };
+};

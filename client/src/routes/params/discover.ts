@@ -1,0 +1,4 @@
+export type DiscoverParams = {
+  Session: { sessionId: string };
+  Search: undefined;
+};

@@ -1,0 +1,4 @@
+export type DoorParams = {
+  Roster: { sessionId: string };
+  Scan: { sessionId: string };
+};

@@ -1,0 +1,3 @@
+export type ImportParams = {
+  Import: { studioId: string };
+};

@@ -1,0 +1,5 @@
+export type PlanParams = {
+  Subscriptions: undefined;
+  BuyPass: { studioId: string };
+  StudioPlans: { studioId: string };
+};

@@ -1,0 +1,5 @@
+export type ProfileParams = {
+  TeacherProfile: { teacherId: string };
+  StudioProfile: { studioId: string };
+  Following: undefined;
+};

@@ -1,0 +1,5 @@
+export type ReportParams = {
+  Insights: { studioId: string };
+  Export: { studioId: string };
+  VideoInsights: { studioId?: string };
+};

@@ -1,0 +1,4 @@
+export type SessionParams = {
+  Schedule: { studioId: string };
+  ManageSession: { sessionId: string };
+};

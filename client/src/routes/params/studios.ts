@@ -1,0 +1,5 @@
+export type StudioParams = {
+  NewStudio: undefined;
+  Dashboard: { studioId: string };
+  Teaching: undefined;
+};

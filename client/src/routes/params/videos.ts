@@ -1,0 +1,6 @@
+export type VideoParams = {
+  Saved: undefined;
+  Downloads: undefined;
+  MyVideos: undefined;
+  Upload: { studioId?: string };
+};

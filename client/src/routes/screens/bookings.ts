@@ -1,0 +1,4 @@
+import type { Screens } from '../params';
+import type { BookingParams } from '../params/bookings';
+
+export const bookingScreens: Partial<Screens<BookingParams>> = {};

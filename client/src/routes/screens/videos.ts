@@ -1,0 +1,4 @@
+import type { Screens } from '../params';
+import type { VideoParams } from '../params/videos';
+
+export const videoScreens: Partial<Screens<VideoParams>> = {};

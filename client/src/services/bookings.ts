@@ -1,0 +1,4 @@
+import { bookingRoutes } from '@eightcount/contract/routes/bookings';
+import { serviceOf } from './api';
+
+export const bookingService = serviceOf(bookingRoutes);

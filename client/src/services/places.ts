@@ -1,0 +1,4 @@
+import { placeRoutes } from '@eightcount/contract/routes/places';
+import { serviceOf } from './api';
+
+export const placeService = serviceOf(placeRoutes);

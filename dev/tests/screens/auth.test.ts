@@ -1,0 +1,85 @@
+import { authRoutes } from '@eightcount/contract/routes/auth';
+import { userRoutes } from '@eightcount/contract/routes/users';
+import { expect, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { aPerson } from '../builders/people';
+import { newestCodeFor, setOutages } from '../builders/server';
+import { closeApp, openApp } from '../support/app';
+import { findControl, findText, tap, type } from '../support/hands';
+
+const ANA = 'ana@example.com';
+
+async function askForCode(email = ANA) {
+  openApp();
+  await type('E-mail address', email);
+  await tap('Send code');
+}
+
+async function signIn() {
+  await askForCode();
+  await findText('Check your inbox');
+  await type('Sign-in code', await newestCodeFor(ANA));
+}
+
+test('a mistyped address is named under its field', async () => {
+  await askForCode('ana@example');
+
+  expect(await findText('Enter an e-mail address, such as name@example.com.')).toBeOnTheScreen();
+});
+
+test('when the code can’t be sent, the typed address stays for a retry', async () => {
+  await setOutages('mail');
+
+  await askForCode();
+
+  expect(await findText(/We couldn't send the e-mail/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(ANA);
+});
+
+test('a wrong code is refused, and a new one must wait', async () => {
+  await askForCode();
+  await findText('Check your inbox');
+
+  await type('Sign-in code', (await newestCodeFor(ANA)) === '000000' ? '111111' : '000000');
+
+  expect(await findText(/That code isn't right/)).toBeOnTheScreen();
+  expect(await findText(/You can ask for a new code in \d+ s/)).toBeOnTheScreen();
+});
+
+test('the first run does not go on without a name', async () => {
+  await signIn();
+
+  await tap('Next');
+
+  expect(await findText("This can't be left empty.")).toBeOnTheScreen();
+});
+
+test('a sign-in outlasts a restart', async () => {
+  await aPerson({ email: ANA, displayName: 'Ana Example' });
+  await signIn();
+  await findControl('Me');
+
+  await closeApp();
+  openApp();
+  await tap('Me');
+
+  expect(await findText('Ana Example')).toBeOnTheScreen();
+});
+
+test("the server learns the phone's time zone", async () => {
+  const ana = await aPerson({ timezone: 'America/Chicago' });
+
+  openApp({ as: ana });
+
+  await waitFor(async () => expect(await ana.call(userRoutes.me)).toMatchObject({ timezone: 'Europe/Berlin' }));
+});
+
+test('signing out everywhere on another phone returns this one to the welcome screen', async () => {
+  const otherPhone = await aPerson({ email: ANA });
+  openApp({ as: await aPerson({ email: ANA }) });
+  await tap('Me');
+
+  await otherPhone.call(authRoutes.signOutEverywhere);
+
+  expect(await findControl('Send code')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { id, instant, text } from './common';
 
 export const notificationKind = z.enum([
   'waitlist_offer',
@@ -45,3 +46,34 @@ export const notificationPayload = z
   })
   .partial();
 export type NotificationPayload = z.output<typeof notificationPayload>;
+
+/** Worded by the server, in the user's language. */
+export const notification = z.object({
+  id,
+  kind: notificationKind,
+  payload: notificationPayload,
+  title: z.string(),
+  body: z.string(),
+  /** The screen that it is about, as a deep link's path. */
+  link: z.string(),
+  readAt: instant.nullable(),
+  createdAt: instant,
+});
+export type Notification = z.output<typeof notification>;
+
+/** The kinds that one switch in Settings turns on and off. */
+export const notificationTopic = z.enum([
+  'reminders',
+  'waitlist',
+  'changes',
+  'passes',
+  'videos',
+  'comments',
+  'teaching',
+]);
+export type NotificationTopic = z.output<typeof notificationTopic>;
+
+export const notificationSettings = z.object({ mutedTopics: z.array(notificationTopic) });
+export type NotificationSettings = z.output<typeof notificationSettings>;
+
+export const pushDevice = z.object({ deviceToken: text(512).min(1) });

@@ -1,3 +1,4 @@
-import type { Job } from './job';
+import { mailNotification, mailQueue, pushNotification, pushQueue } from '../controllers/notifications/deliver';
+import { onQueue } from './job';
 
-export const notificationJobs: Job[] = [];
+export const notificationJobs = [onQueue(pushQueue, pushNotification), onQueue(mailQueue, mailNotification)];

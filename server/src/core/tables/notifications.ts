@@ -1,4 +1,8 @@
-import type { NotificationKind, NotificationPayload } from '@eightcount/contract/schemas/notifications';
+import type {
+  NotificationKind,
+  NotificationPayload,
+  NotificationTopic,
+} from '@eightcount/contract/schemas/notifications';
 import type { Generated } from 'kysely';
 
 export interface NotificationTables {
@@ -11,4 +15,6 @@ export interface NotificationTables {
     readAt: Date | null;
     createdAt: Date;
   };
+  mutedTopics: { userId: string; topic: NotificationTopic };
+  pushDevices: { deviceToken: string; tokenId: string };
 }

@@ -1,0 +1,54 @@
+import type { NotificationPayload } from '@eightcount/contract/schemas/notifications';
+import { sql, type InferResult, type RawBuilder } from 'kysely';
+import type { Database } from '../../core/database';
+import type { Position } from '../../core/paging';
+
+function idInPayload(key: keyof NotificationPayload): RawBuilder<string> {
+  return sql<string>`(notifications.payload ->> ${sql.lit(key)})::uuid`;
+}
+
+/** Notifications with their reader, and with the present names of what they are about. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely derives the row's type from this.
+function selectDetails(db: Database) {
+  const studioId = sql<string>`coalesce(${idInPayload('studioId')}, sessions.studio_id, subscriptions.studio_id)`;
+  return db
+    .selectFrom('notifications')
+    .innerJoin('users as readers', 'readers.id', 'notifications.userId')
+    .leftJoin('users as authors', 'authors.id', 'notifications.authorId')
+    .leftJoin('sessions', (join) => join.on('sessions.id', '=', idInPayload('sessionId')))
+    .leftJoin('bookings', (join) => join.on('bookings.id', '=', idInPayload('bookingId')))
+    .leftJoin('subscriptions', (join) => join.on('subscriptions.id', '=', idInPayload('subscriptionId')))
+    .leftJoin('studios', (join) => join.on('studios.id', '=', studioId))
+    .selectAll('notifications')
+    .select([
+      'readers.email',
+      'readers.language',
+      'authors.displayName as authorName',
+      'sessions.title as sessionTitle',
+      'sessions.startsAt',
+      'bookings.status as bookingStatus',
+      'bookings.payMethod',
+      'subscriptions.name as passName',
+      'studios.name as studioName',
+      'studios.currency',
+      sql<string>`coalesce(studios.timezone, readers.timezone)`.as('timezone'),
+    ]);
+}
+
+export type NotificationDetails = InferResult<ReturnType<typeof selectDetails>>[number];
+
+export function findNotificationDetails(db: Database, id: string): Promise<NotificationDetails | undefined> {
+  return selectDetails(db).where('notifications.id', '=', id).executeTakeFirst();
+}
+
+/** Newest first. */
+export function listNotificationDetails(
+  db: Database,
+  userId: string,
+  { after, limit }: { after?: Position; limit: number },
+): Promise<NotificationDetails[]> {
+  let query = selectDetails(db).where('notifications.userId', '=', userId);
+  if (after)
+    query = query.where(sql`(notifications.created_at, notifications.id)`, '<', sql`(${after.at}, ${after.id})`);
+  return query.orderBy('notifications.createdAt', 'desc').orderBy('notifications.id', 'desc').limit(limit).execute();
+}

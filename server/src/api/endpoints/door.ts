@@ -1,3 +1,12 @@
-import type { Endpoint } from '../endpoint';
+import { doorRoutes } from '@eightcount/contract/routes/door';
+import { checkIn, undoCheckIn } from '../../controllers/door/checkIn';
+import { getRoster } from '../../controllers/door/roster';
+import { endpoint } from '../endpoint';
 
-export const doorEndpoints: Endpoint[] = [];
+export const doorEndpoints = [
+  endpoint(doorRoutes.roster, (context, { userId, params }) => getRoster(context, userId, params.id)),
+  endpoint(doorRoutes.checkIn, (context, { userId, params, body }) => checkIn(context, userId, params.id, body)),
+  endpoint(doorRoutes.undoCheckIn, (context, { userId, params }) =>
+    undoCheckIn(context, userId, params.id, params.bookingId),
+  ),
+];

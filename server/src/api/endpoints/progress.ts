@@ -1,3 +1,13 @@
-import type { Endpoint } from '../endpoint';
+import { progressRoutes } from '@eightcount/contract/routes/progress';
+import { addNote, editNote, removeNote } from '../../controllers/progress/notes';
+import { recordPractice } from '../../controllers/progress/practice';
+import { summariseProgress } from '../../controllers/progress/summary';
+import { endpoint } from '../endpoint';
 
-export const progressEndpoints: Endpoint[] = [];
+export const progressEndpoints = [
+  endpoint(progressRoutes.summary, (context, { userId }) => summariseProgress(context, userId)),
+  endpoint(progressRoutes.practise, (context, { userId, body }) => recordPractice(context, userId, body)),
+  endpoint(progressRoutes.addNote, (context, { userId, body }) => addNote(context, userId, body)),
+  endpoint(progressRoutes.editNote, (context, { userId, params, body }) => editNote(context, userId, params.id, body)),
+  endpoint(progressRoutes.deleteNote, (context, { userId, params }) => removeNote(context, userId, params.id)),
+];

@@ -1,0 +1,28 @@
+import { doorRoutes } from '@eightcount/contract/routes/door';
+import type { Booking } from '@eightcount/contract/schemas/bookings';
+import type { Session } from '@eightcount/contract/schemas/sessions';
+import { addMinutes } from 'date-fns';
+import type { ApiClient } from '../../apiClient';
+import { setServerTime } from './server';
+
+/** Ticks a booking on the list. The door must be open: see `goToMinute`. */
+export function checkIn(staff: ApiClient, booking: Pick<Booking, 'id' | 'sessionId'>) {
+  return staff.call(doorRoutes.checkIn, { params: { id: booking.sessionId }, body: { bookingId: booking.id } });
+}
+
+export function undoCheckIn(staff: ApiClient, booking: Pick<Booking, 'id' | 'sessionId'>) {
+  return staff.call(doorRoutes.undoCheckIn, { params: { id: booking.sessionId, bookingId: booking.id } });
+}
+
+export function scan(staff: ApiClient, session: Session, qrToken: string) {
+  return staff.call(doorRoutes.checkIn, { params: { id: session.id }, body: { qrToken } });
+}
+
+export async function rosterOf(staff: ApiClient, session: Session) {
+  return (await staff.call(doorRoutes.roster, { params: { id: session.id } })).items;
+}
+
+/** Stops the server's clock so many minutes after the session's start, or before it if negative. */
+export function goToMinute(minutes: number, session: Session) {
+  return setServerTime(addMinutes(session.startsAt, minutes));
+}

@@ -1,0 +1,18 @@
+import type { RosterEntry } from '@eightcount/contract/schemas/door';
+import type { Context } from '../../core/context';
+import type { RosterRow } from '../../queries/door/roster';
+import { presentPerson } from '../users/present';
+
+export function presentRosterEntry(context: Context, row: RosterRow): RosterEntry {
+  const { id, userId, sessionId, status, payMethod, isFirstTimer } = row;
+  return {
+    id,
+    userId,
+    sessionId,
+    status,
+    payMethod,
+    isFirstTimer,
+    checkedInAt: row.checkedInAt?.toISOString() ?? null,
+    dancer: presentPerson(context, { ...row, id: userId }),
+  };
+}

@@ -3,7 +3,7 @@ import { drawDancer, drawStudio, type Look } from './dancer';
 import { POSES } from './poses';
 
 export function drawPortrait(look: Look): Promise<Buffer> {
-  return sharp(drawStudio(look, [-170, -550, 340, 340], drawDancer(POSES.frame, look)), { density: 108 })
+  return sharp(drawStudio(look, [-165, -560, 340, 340], drawDancer(POSES.point, look)), { density: 108 })
     .jpeg()
     .toBuffer();
 }

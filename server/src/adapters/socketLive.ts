@@ -19,10 +19,21 @@ export interface SocketServer extends Live {
 
 const GATHER_MS = 100;
 
+/** The adapter never gives a cut connection back, and after a few outages the pool would be empty. */
+function releasingCutConnections(pool: pg.Pool): pg.Pool {
+  async function connect(): Promise<pg.PoolClient> {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  }
+  return { connect, query: pool.query.bind(pool) } as pg.Pool;
+}
+
 /** News is gathered for a moment, so that a rush costs a few NOTIFYs a second and not two a booking. */
 export function createSocketServer(pool: pg.Pool, log: Logger): SocketServer {
   const io: SocketServer['io'] = new Server({ serveClient: false, maxHttpBufferSize: 10_000 });
-  io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'socket relay failed') }));
+  io.adapter(
+    createAdapter(releasingCutConnections(pool), { errorHandler: (err) => log.warn({ err }, 'socket relay failed') }),
+  );
 
   const listeners: ((news: News) => void)[] = [];
   let gathered: News = { sessionIds: [], userEvents: [] };

@@ -18,6 +18,7 @@ const schema = z.object({
   APP_SECRET: z.string().min(32),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
   MEDIA_DIR: z.string(),
+  S3_URL: z.url({ protocol: /^https?$/ }).optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUSTED_PROXIES: commaSeparated,

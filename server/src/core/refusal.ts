@@ -11,6 +11,13 @@ export class Refusal extends Error {
   }
 }
 
+/** Something that we depend on is down, and a retry may well work. */
+export class Outage extends Refusal {
+  constructor(override readonly cause: unknown) {
+    super('unavailable');
+  }
+}
+
 export function orNotFound<Row>(row: Row | null | undefined): Row {
   if (row === null || row === undefined) throw new Refusal('not_found');
   return row;

@@ -1,10 +1,33 @@
+import { z } from 'zod';
 import type { Routes } from '../route';
-import { idParams, pageOf } from '../schemas/common';
-import { newStudio, studio } from '../schemas/studios';
+import { id, idParams, pageOf } from '../schemas/common';
+import {
+  invitation,
+  namedCurrency,
+  newInvitation,
+  newStudio,
+  room,
+  roomFields,
+  studio,
+  studioChanges,
+  studioTeacher,
+  teacherRights,
+} from '../schemas/studios';
+import { PICTURE_UPLOAD } from '../schemas/system';
+import { language } from '../schemas/users';
 
 export const studioRefusals = {
   unknown_currency: 422,
+  studio_in_use: 409,
+  too_many_studios: 409,
+  room_name_taken: 409,
+  too_many_rooms: 409,
+  too_many_teachers: 409,
+  owner_needs_no_invitation: 422,
 } as const;
+
+const roomParams = idParams.extend({ roomId: id });
+const teacherParams = idParams.extend({ invitationId: id });
 
 export const studioRoutes = {
   create: {
@@ -29,5 +52,125 @@ export const studioRoutes = {
     summary: 'The studios that the caller owns',
     access: 'signedIn',
     reply: pageOf(studio),
+  },
+  update: {
+    method: 'PATCH',
+    path: '/studios/:id',
+    summary: 'Changes a studio. Its first session or plan fixes its time zone and currency',
+    access: 'studioOwner',
+    params: idParams,
+    body: studioChanges,
+    reply: studio,
+  },
+  setPicture: {
+    method: 'POST',
+    path: '/studios/:id/picture',
+    summary: "Replaces a studio's picture",
+    access: 'studioOwner',
+    params: idParams,
+    upload: PICTURE_UPLOAD,
+    reply: studio,
+  },
+  removePicture: {
+    method: 'DELETE',
+    path: '/studios/:id/picture',
+    summary: "Removes a studio's picture",
+    access: 'studioOwner',
+    params: idParams,
+    reply: studio,
+  },
+  currencies: {
+    method: 'GET',
+    path: '/currencies',
+    summary: 'The currencies that a studio can charge in',
+    access: 'signedIn',
+    query: z.object({ language: language.default('en') }),
+    reply: pageOf(namedCurrency),
+  },
+  rooms: {
+    method: 'GET',
+    path: '/studios/:id/rooms',
+    summary: "A studio's rooms",
+    access: 'studioOwner',
+    params: idParams,
+    reply: pageOf(room),
+  },
+  addRoom: {
+    method: 'POST',
+    path: '/studios/:id/rooms',
+    summary: 'Adds a room',
+    access: 'studioOwner',
+    params: idParams,
+    body: roomFields,
+    reply: room,
+  },
+  renameRoom: {
+    method: 'PATCH',
+    path: '/studios/:id/rooms/:roomId',
+    summary: 'Renames a room',
+    access: 'studioOwner',
+    params: roomParams,
+    body: roomFields,
+    reply: room,
+  },
+  removeRoom: {
+    method: 'DELETE',
+    path: '/studios/:id/rooms/:roomId',
+    summary: 'Removes a room. Its sessions stay, without a room',
+    access: 'studioOwner',
+    params: roomParams,
+  },
+  teachers: {
+    method: 'GET',
+    path: '/studios/:id/teachers',
+    summary: "A studio's teachers and open invitations",
+    access: 'studioOwner',
+    params: idParams,
+    reply: pageOf(studioTeacher),
+  },
+  invite: {
+    method: 'POST',
+    path: '/studios/:id/teachers',
+    summary: 'Invites an address to teach. The reply never tells whether it has an account',
+    access: 'studioOwner',
+    params: idParams,
+    body: newInvitation,
+    reply: studioTeacher,
+  },
+  setTeacherRights: {
+    method: 'PATCH',
+    path: '/studios/:id/teachers/:invitationId',
+    summary: 'Sets whether a teacher may check people in',
+    access: 'studioOwner',
+    params: teacherParams,
+    body: teacherRights,
+  },
+  removeTeacher: {
+    method: 'DELETE',
+    path: '/studios/:id/teachers/:invitationId',
+    summary: 'Withdraws an invitation or removes a teacher. Their sessions stay, without a teacher',
+    access: 'studioOwner',
+    params: teacherParams,
+  },
+  invitations: {
+    method: 'GET',
+    path: '/me/invitations',
+    summary: "The caller's open and accepted invitations to teach",
+    access: 'signedIn',
+    reply: pageOf(invitation),
+  },
+  acceptInvitation: {
+    method: 'POST',
+    path: '/me/invitations/:id/accept',
+    summary: 'Accepts an invitation to teach',
+    access: 'signedIn',
+    params: idParams,
+  },
+  declineInvitation: {
+    method: 'DELETE',
+    path: '/me/invitations/:id',
+    summary: 'Declines an invitation or, once it is accepted, leaves the studio',
+    access: 'signedIn',
+    params: idParams,
   },
 } as const satisfies Routes;

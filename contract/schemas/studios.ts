@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { currency, id, instant, latitude, longitude, text, timezone } from './common';
+import { currency, email, id, instant, latitude, longitude, text, timezone } from './common';
+import { person } from './users';
 
 export const studioSummary = z.object({
   id,
@@ -23,14 +24,53 @@ export const studio = studioSummary.extend({
 });
 export type Studio = z.output<typeof studio>;
 
-export const newStudio = z.object({
+export const DEFAULT_CANCEL_WINDOW_HOURS = 12;
+
+export const studioFields = z.object({
   name: text(80).min(1),
-  bio: text(1000).default(''),
+  bio: text(1000),
   address: text(200).min(1),
   lat: latitude,
   lng: longitude,
   timezone,
   currency,
-  cancelWindowHours: z.int().min(0).max(336).default(12),
+  cancelWindowHours: z.int().min(0).max(336),
+});
+
+export const newStudio = studioFields.extend({
+  bio: studioFields.shape.bio.default(''),
+  cancelWindowHours: studioFields.shape.cancelWindowHours.default(DEFAULT_CANCEL_WINDOW_HOURS),
 });
 export type NewStudio = z.output<typeof newStudio>;
+
+export const studioChanges = studioFields.partial();
+export type StudioChanges = z.output<typeof studioChanges>;
+
+export const namedCurrency = z.object({ code: z.string(), name: z.string() });
+export type NamedCurrency = z.output<typeof namedCurrency>;
+
+export const room = z.object({ id, name: z.string() });
+export type Room = z.output<typeof room>;
+
+export const roomFields = z.object({ name: text(60).min(1) });
+export type RoomFields = z.output<typeof roomFields>;
+
+const teacherStatus = z.enum(['invited', 'active']);
+
+/** As the studio sees it: the address that it typed while invited, and the teacher once they accept. */
+export const studioTeacher = z.object({
+  id,
+  status: teacherStatus,
+  email: z.string().nullable(),
+  teacher: person.nullable(),
+  canCheckIn: z.boolean(),
+});
+export type StudioTeacher = z.output<typeof studioTeacher>;
+
+/** The same, as the teacher sees it. */
+export const invitation = z.object({ id, status: teacherStatus, studio: studioSummary, canCheckIn: z.boolean() });
+export type Invitation = z.output<typeof invitation>;
+
+export const newInvitation = z.object({ email });
+export const teacherRights = studioTeacher.pick({ canCheckIn: true });
+export type TeacherRights = z.output<typeof teacherRights>;

@@ -32,8 +32,12 @@ create table studio_teachers (
   status text not null check (status in ('invited', 'active')),
   can_check_in boolean not null default false,
   created_at timestamptz not null,
+  notified_at timestamptz,
+  mailed_at timestamptz,
+  -- A declined invitation stays, or its going would tell the studio that the address has an account.
+  declined_at timestamptz,
   unique (studio_id, email),
   check ((status = 'active') = (teacher_id is not null))
 );
 create index on studio_teachers (email);
-create index on studio_teachers (teacher_id);
+create unique index on studio_teachers (teacher_id, studio_id);

@@ -1,14 +1,47 @@
+-- A weekly series, with what its coming dates are made from. Weeks count from 0.
 create table repeat_rules (
   id uuid primary key default gen_random_uuid(),
-  studio_id uuid not null references studios
+  studio_id uuid not null references studios,
+  teacher_id uuid references users,
+  room_id uuid references rooms on delete set null,
+  title text not null,
+  style_id text not null,
+  level text not null,
+  kind text not null,
+  duration_min integer not null,
+  capacity integer not null,
+  price_cents integer not null,
+  is_public boolean not null,
+  -- Week 0 on the studio's wall clock, such as 2027-03-23T19:00.
+  first_start text not null,
+  -- Only ever rises, so a date that was cancelled or moved is never made again.
+  next_week integer not null,
+  last_week integer,
+  -- When the next week's date is due to be made. Null once all are.
+  extends_at timestamptz
+);
+create index on repeat_rules (studio_id);
+create index on repeat_rules (teacher_id) where teacher_id is not null;
+create index on repeat_rules (room_id) where room_id is not null;
+create index on repeat_rules (extends_at) where extends_at is not null;
+
+-- Days on the studio's own calendar, both included.
+create table closures (
+  id uuid primary key default gen_random_uuid(),
+  studio_id uuid not null references studios,
+  first_day text not null,
+  last_day text not null,
+  unique (studio_id, last_day, first_day),
+  check (first_day <= last_day)
 );
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
   studio_id uuid not null references studios,
   teacher_id uuid references users,
-  room_id uuid references rooms,
+  room_id uuid references rooms on delete set null,
   repeat_rule_id uuid references repeat_rules,
+  series_week integer,
   title text not null,
   style_id text not null,
   level text not null check (level in ('beginner', 'intermediate', 'advanced', 'open')),
@@ -25,8 +58,14 @@ create table sessions (
   -- The studio's half-degree square of the map, copied here so that one index finds the next sessions nearby.
   cell integer not null,
   created_at timestamptz not null,
-  check (ends_at - starts_at = make_interval(mins => duration_min))
+  check (ends_at - starts_at = make_interval(mins => duration_min)),
+  -- Deferrable, so that one statement may move a whole series onto its own old dates.
+  constraint one_session_a_room exclude using gist (room_id with =, tstzrange(starts_at, ends_at) with &&)
+    where (status = 'scheduled' and room_id is not null) deferrable,
+  constraint one_session_a_teacher exclude using gist (teacher_id with =, tstzrange(starts_at, ends_at) with &&)
+    where (status = 'scheduled' and teacher_id is not null) deferrable
 );
-create index on sessions (studio_id, starts_at);
-create index on sessions (teacher_id, starts_at) where teacher_id is not null;
+create index on sessions (studio_id, starts_at, id);
+create index on sessions (teacher_id, starts_at, id) where teacher_id is not null;
+create index on sessions (room_id, starts_at) where room_id is not null;
 create index on sessions (repeat_rule_id, starts_at) where repeat_rule_id is not null;

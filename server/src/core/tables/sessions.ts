@@ -2,26 +2,39 @@ import type { Level, SessionKind, SessionStatus } from '@eightcount/contract/sch
 import type { StyleId } from '@eightcount/contract/schemas/styles';
 import type { Generated } from 'kysely';
 
+/** What a series hands to each of its dates. */
+export interface SessionTemplate {
+  teacherId: string | null;
+  roomId: string | null;
+  title: string;
+  styleId: StyleId;
+  level: Level;
+  kind: SessionKind;
+  durationMin: number;
+  capacity: number;
+  priceCents: number;
+  isPublic: boolean;
+}
+
 export interface SessionTables {
-  repeatRules: { id: Generated<string>; studioId: string };
-  sessions: {
+  repeatRules: SessionTemplate & {
     id: Generated<string>;
     studioId: string;
-    teacherId: string | null;
-    roomId: string | null;
+    firstStart: string;
+    nextWeek: number;
+    lastWeek: number | null;
+    extendsAt: Date | null;
+  };
+  closures: { id: Generated<string>; studioId: string; firstDay: string; lastDay: string };
+  sessions: SessionTemplate & {
+    id: Generated<string>;
+    studioId: string;
     repeatRuleId: string | null;
-    title: string;
-    styleId: StyleId;
-    level: Level;
-    kind: SessionKind;
+    seriesWeek: number | null;
     startsAt: Date;
     endsAt: Date;
-    durationMin: number;
-    capacity: number;
-    priceCents: number;
     currency: string;
     status: Generated<SessionStatus>;
-    isPublic: boolean;
     isMoved: Generated<boolean>;
     cell: number;
     createdAt: Date;

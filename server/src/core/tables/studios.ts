@@ -26,5 +26,8 @@ export interface StudioTables {
     status: 'invited' | 'active';
     canCheckIn: Generated<boolean>;
     createdAt: Date;
+    notifiedAt: Date | null;
+    mailedAt: Date | null;
+    declinedAt: Date | null;
   };
 }

@@ -1,3 +1,4 @@
-import type { Job } from './job';
+import { payRefund, refundQueue } from '../controllers/billing/refunds';
+import { onQueue } from './job';
 
-export const billingJobs: Job[] = [];
+export const billingJobs = [onQueue(refundQueue, payRefund)];

@@ -3,7 +3,8 @@ import type { Page } from '@eightcount/contract/schemas/common';
 import type { Context } from '../../core/context';
 import { readCursor, toPage } from '../../core/paging';
 import { orNotFound, Refusal } from '../../core/refusal';
-import { findBooking, listBookingsOfUser, type BookingRow } from '../../queries/bookings/bookings';
+import { findActiveBooking, findBooking, type BookingRow } from '../../queries/bookings/bookings';
+import { findBookingDetails, listBookingsOfUser } from '../../queries/bookings/details';
 import { findSessionDetails, listSessionDetails } from '../../queries/sessions/details';
 import { presentBooking } from './present';
 
@@ -14,8 +15,17 @@ export async function requireOwnBooking({ db }: Context, userId: string, booking
 }
 
 export async function getOwnBooking(context: Context, userId: string, bookingId: string): Promise<Booking> {
-  const booking = await requireOwnBooking(context, userId, bookingId);
+  const booking = orNotFound(await findBookingDetails(context.db, userId, bookingId));
   return presentBooking(context, booking, orNotFound(await findSessionDetails(context.db, booking.sessionId)));
+}
+
+export async function getOwnBookingOfSession(
+  context: Context,
+  userId: string,
+  sessionId: string,
+): Promise<{ booking: Booking | null }> {
+  const active = await findActiveBooking(context.db, userId, sessionId);
+  return { booking: active ? await getOwnBooking(context, userId, active.id) : null };
 }
 
 export async function listOwnBookings(

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
-import type { NewRow, Row } from '../../core/tables';
+import type { NewRow, Row, RowChanges } from '../../core/tables';
+import { anyOf } from '../anyOf';
 
 export type BookingRow = Row<'bookings'>;
 
@@ -13,6 +13,10 @@ export function insertBooking(db: Database, { videoId, ...booking }: NewRow<'boo
     .values({ ...booking, videoId: knownVideoId })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export function updateBooking(db: Database, id: string, changes: RowChanges<'bookings'>): Promise<BookingRow> {
+  return db.updateTable('bookings').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 }
 
 export function findBooking(db: Database, id: string): Promise<BookingRow | undefined> {
@@ -29,25 +33,13 @@ export function findActiveBooking(db: Database, userId: string, sessionId: strin
     .executeTakeFirst();
 }
 
-export function listBookingsOfUser(
-  db: Database,
-  userId: string,
-  { isUpcoming, now, after, limit }: { isUpcoming: boolean; now: Date; after?: Position; limit: number },
-): Promise<(BookingRow & { startsAt: Date })[]> {
-  const direction = isUpcoming ? 'asc' : 'desc';
-  let query = db
+/** Every booking that isn't cancelled, oldest first. */
+export function listActiveBookings(db: Database, sessionIds: string[]): Promise<BookingRow[]> {
+  return db
     .selectFrom('bookings')
-    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
-    .selectAll('bookings')
-    .select('sessions.startsAt')
-    .where('bookings.userId', '=', userId)
-    .where(sql<boolean>`(sessions.ends_at > ${now} and bookings.status <> 'cancelled')`, '=', isUpcoming);
-  if (after) {
-    query = query.where(
-      sql`(sessions.starts_at, bookings.id)`,
-      isUpcoming ? '>' : '<',
-      sql`(${after.at}, ${after.id})`,
-    );
-  }
-  return query.orderBy('sessions.startsAt', direction).orderBy('bookings.id', direction).limit(limit).execute();
+    .selectAll()
+    .where('sessionId', '=', anyOf(sessionIds))
+    .where('status', '<>', sql.lit('cancelled'))
+    .orderBy('serialNumber')
+    .execute();
 }

@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+import type { Database } from '../../core/database';
+
+export interface NewRefund {
+  paymentId: string;
+  amountCents: number;
+}
+
+/** Gives only the refunds that are new: a payment that has one already is passed over. */
+export async function insertRefunds(db: Database, refunds: NewRefund[], now: Date): Promise<{ refundId: string }[]> {
+  const paymentIds = refunds.map((refund) => refund.paymentId);
+  const amounts = refunds.map((refund) => refund.amountCents);
+
+  const { rows } = await sql<{ refundId: string }>`
+    insert into refunds (payment_id, amount_cents, created_at)
+    select *, ${now}::timestamptz from unnest(${paymentIds}::uuid[], ${amounts}::int[])
+    on conflict (payment_id) do nothing
+    returning id as refund_id
+  `.execute(db);
+  return rows;
+}
+
+export function findPendingRefund(
+  db: Database,
+  refundId: string,
+): Promise<{ amountCents: number; providerRef: string; bookingId: string | null } | undefined> {
+  return db
+    .selectFrom('refunds')
+    .innerJoin('payments', 'payments.id', 'refunds.paymentId')
+    .leftJoin('refundPayouts', 'refundPayouts.refundId', 'refunds.id')
+    .select(['refunds.amountCents', 'payments.providerRef', 'payments.bookingId'])
+    .where('refunds.id', '=', refundId)
+    .where('refundPayouts.refundId', 'is', null)
+    .executeTakeFirst();
+}
+
+export async function insertPayout(db: Database, refundId: string, now: Date): Promise<void> {
+  await db
+    .insertInto('refundPayouts')
+    .values({ refundId, createdAt: now })
+    .onConflict((on) => on.doNothing())
+    .execute();
+}

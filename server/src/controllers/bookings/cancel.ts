@@ -6,6 +6,7 @@ import { Refusal } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { listActiveBookings, type BookingRow } from '../../queries/bookings/bookings';
 import { allowFreeCancellation, listFutureBookingsOf } from '../../queries/bookings/cancellations';
+import { deleteClassEntries } from '../../queries/progress/entries';
 import type { SessionDetails } from '../../queries/sessions/details';
 import { notify } from '../notifications/notify';
 import { announceBookings } from './announce';
@@ -57,6 +58,8 @@ export async function cancelSessionBookings(
   { note, authorId }: { note?: string; authorId?: string } = {},
 ): Promise<void> {
   const cancelled = await endBookings(tx, await listActiveBookings(tx.db, [session.id]), { reason: 'by_studio' });
+  // The door opens before the start, so some may have checked in to a class that now won't happen.
+  await deleteClassEntries(tx.db, session.id);
 
   await notify(
     tx,

@@ -19,6 +19,8 @@ export const TOPIC_OF_KIND: Record<NotificationKind, NotificationTopic | null> =
   comment_reply: 'comments',
   teacher_invited: 'teaching',
   teacher_left: 'teaching',
+  teaching_changed: 'teaching',
+  schedule_clash: 'teaching',
   content_removed: null,
   posting_stopped: null,
 };

@@ -17,6 +17,8 @@ export const notificationKind = z.enum([
   'studio_closed',
   'teacher_invited',
   'teacher_left',
+  'teaching_changed',
+  'schedule_clash',
   'video_comment',
   'comment_reply',
   'content_removed',

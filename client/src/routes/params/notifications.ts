@@ -1,3 +1,4 @@
 export type NotificationParams = {
   Notifications: undefined;
+  NotificationSettings: undefined;
 };

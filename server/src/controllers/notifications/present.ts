@@ -28,8 +28,10 @@ function linkOf({ kind, payload }: NotificationDetails): string {
     case 'comment_reply':
       return linkPath('Comments', payload.videoId);
     case 'teacher_invited':
+    case 'teaching_changed':
       return linkPath('Teaching');
     case 'teacher_left':
+    case 'schedule_clash':
       return linkPath('Dashboard', payload.studioId);
     case 'content_removed':
     case 'posting_stopped':

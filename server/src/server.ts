@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type PgBoss from 'pg-boss';
 import { createDiskMediaStore } from './adapters/diskMediaStore';
+import { ffmpegEncoder } from './adapters/ffmpeg/encoder';
 import { createJobStore, startBoss } from './adapters/pgBossJobs';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { createSocketServer } from './adapters/socketLive';
@@ -46,6 +47,7 @@ export async function createServer(settings: Settings, handedIn: HandedIn): Prom
     db: openDatabase(pool),
     mail: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     media: createDiskMediaStore(settings.MEDIA_DIR),
+    encoder: ffmpegEncoder,
     jobs: createJobStore(boss),
     live: sockets,
   };

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Settings } from '../config/settings';
 import type { BillingProvider } from '../ports/billing';
 import type { Clock } from '../ports/clock';
+import type { Encoder } from '../ports/encoder';
 import type { JobStore } from '../ports/jobs';
 import type { Live } from '../ports/live';
 import type { Mailer } from '../ports/mail';
@@ -23,6 +24,7 @@ export interface Context extends HandedIn {
   log: Logger;
   mail: Mailer;
   media: MediaStore;
+  encoder: Encoder;
   jobs: JobStore;
   live: Live;
 }

@@ -1,3 +1,4 @@
-import type { Job } from './job';
+import { encodeVideo, encodingQueue } from '../controllers/videos/encode';
+import { onQueue } from './job';
 
-export const videoJobs: Job[] = [];
+export const videoJobs = [onQueue(encodingQueue, encodeVideo)];

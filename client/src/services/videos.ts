@@ -1,0 +1,4 @@
+import { videoRoutes } from '@eightcount/contract/routes/videos';
+import { serviceOf } from './api';
+
+export const videoService = serviceOf(videoRoutes);

@@ -1,0 +1,45 @@
+import type { Page, PageQuery } from '@eightcount/contract/schemas/common';
+import type { OwnVideo, Video, VideoChanges } from '@eightcount/contract/schemas/videos';
+import type { Context } from '../../core/context';
+import { toPage } from '../../core/paging';
+import { Refusal } from '../../core/refusal';
+import { inTransaction } from '../../core/transaction';
+import { pickOwn } from '../../queries/videos/picks';
+import { updateVideo } from '../../queries/videos/videos';
+import { requireMayPost } from '../community/posting';
+import { lockOwnVideo } from './access';
+import { loadRows, loadSessions } from './pages';
+import { presentVideo } from './present';
+import { getVideo } from './read';
+import { requireLinkableSession } from './sessionLinks';
+
+export async function listOwnVideos(context: Context, userId: string, query: PageQuery): Promise<Page<OwnVideo>> {
+  const rows = await loadRows(context, userId, query, pickOwn);
+  const sessionIds = rows.flatMap((row) => [row.offeredSessionId, row.sessionId]);
+  const sessions = await loadSessions(context, sessionIds);
+  return toPage(
+    rows,
+    query.limit,
+    (row) => row.listedAt,
+    (row) => ({ ...presentVideo(context, row, sessions), linkedSession: sessions.get(row.sessionId) ?? null }),
+  );
+}
+
+export function updateOwnVideo(
+  context: Context,
+  userId: string,
+  videoId: string,
+  changes: VideoChanges,
+): Promise<Video> {
+  return inTransaction(context, async (tx) => {
+    const video = await lockOwnVideo(tx, userId, videoId);
+    if (video.status === 'removed') throw new Refusal('not_found');
+    await requireMayPost(tx, userId);
+
+    const { caption = video.caption, styleIds = video.styleIds, sessionId = video.sessionId } = changes;
+    if (sessionId && sessionId !== video.sessionId) await requireLinkableSession(tx, userId, sessionId, video.studioId);
+
+    await updateVideo(tx.db, videoId, { caption, styleIds, sessionId });
+    return getVideo(tx, userId, videoId);
+  });
+}

@@ -1,0 +1,53 @@
+import type { Video } from '@eightcount/contract/schemas/videos';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/text/Icon';
+import { Text } from '../../components/text/Text';
+import { useFormat } from '../../core/format';
+import { localStartOf } from '../../core/wallClock';
+
+/** One tap to the checkout of the class that a video offers. Without an offer it draws nothing. */
+export function BookVideoButton({ video }: { video: Pick<Video, 'id' | 'offer'> }): ReactNode {
+  const { t } = useTranslation(['videos', 'common']);
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  if (!video.offer) return null;
+
+  const { kind, session } = video.offer;
+  const price = format.price(session.priceCents, session.currency);
+  const spots = session.spotsLeft === 0 ? t('common:full') : t('common:spotsLeft', { count: session.spotsLeft });
+  const facts = `${format.dayAndTime(localStartOf(session))} · ${spots}`;
+  const ownTime = format.ownTime(session);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t(`offer.${kind}`)}
+      accessibilityHint={[session.title, facts, price].join(', ')}
+      onPress={() => navigate('Checkout', { sessionId: session.id, videoId: video.id })}
+      className="min-h-14 flex-row items-center gap-1 rounded-xl bg-accent py-1.5 pl-4 pr-2 active:bg-accent-pressed"
+    >
+      <View className="flex-1">
+        <View className="flex-row justify-between gap-2">
+          <Text variant="strong" color="on-accent" className="shrink">
+            {t(`offer.${kind}`)}
+          </Text>
+          <Text variant="strong" color="on-accent">
+            {price}
+          </Text>
+        </View>
+        <Text variant="detail" color="on-accent">
+          {facts}
+        </Text>
+        {ownTime ? (
+          <Text variant="detail" color="on-accent">
+            {ownTime}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name="chevron-right" color="on-accent" />
+    </Pressable>
+  );
+}

@@ -1,5 +1,154 @@
 import type { Routes } from '../route';
+import {
+  client,
+  clientsQuery,
+  creditAdjustment,
+  newClientPass,
+  newGrant,
+  offeredGrant,
+  visit,
+  waitingGrant,
+} from '../schemas/clients';
+import { id, idParams, pageOf, pageQuery } from '../schemas/common';
+import { creditEntry, pass, passesQuery, subscription } from '../schemas/plans';
 
-export const clientRefusals = {} as const;
+export const clientRefusals = {
+  pass_ends_in_past: 422,
+  pass_ended: 409,
+  pass_unlimited: 409,
+  pass_was_bought: 409,
+  too_few_credits: 409,
+  too_many_credits: 409,
+} as const;
 
-export const clientRoutes = {} as const satisfies Routes;
+const clientParams = idParams.extend({ userId: id });
+const passParams = idParams.extend({ passId: id });
+
+export const clientRoutes = {
+  list: {
+    method: 'GET',
+    path: '/studios/:id/clients',
+    summary: "A studio's clients, newest first",
+    access: 'studioOwner',
+    params: idParams,
+    query: clientsQuery,
+    reply: pageOf(client),
+  },
+  get: {
+    method: 'GET',
+    path: '/studios/:id/clients/:userId',
+    summary: 'One client',
+    access: 'studioOwner',
+    params: clientParams,
+    reply: client,
+  },
+  visits: {
+    method: 'GET',
+    path: '/studios/:id/clients/:userId/visits',
+    summary: "A client's bookings at this studio, latest first",
+    access: 'studioOwner',
+    params: clientParams,
+    query: pageQuery,
+    reply: pageOf(visit),
+  },
+  passes: {
+    method: 'GET',
+    path: '/studios/:id/clients/:userId/passes',
+    summary: "A client's current or ended passes at this studio",
+    access: 'studioOwner',
+    params: clientParams,
+    query: passesQuery,
+    reply: pageOf(pass),
+  },
+  grantToClient: {
+    method: 'POST',
+    path: '/studios/:id/clients/:userId/passes',
+    summary: 'Grants a client a pass',
+    access: 'studioOwner',
+    params: clientParams,
+    body: newClientPass,
+    reply: pass,
+  },
+  pass: {
+    method: 'GET',
+    path: '/studios/:id/passes/:passId',
+    summary: "One of a studio's passes",
+    access: 'studioOwner',
+    params: passParams,
+    reply: pass,
+  },
+  creditHistory: {
+    method: 'GET',
+    path: '/studios/:id/passes/:passId/credits',
+    summary: "The credit history of one of a studio's passes, newest first",
+    access: 'studioOwner',
+    params: passParams,
+    query: pageQuery,
+    reply: pageOf(creditEntry),
+  },
+  adjustCredits: {
+    method: 'POST',
+    path: '/studios/:id/passes/:passId/credits',
+    summary: 'Adds or takes credits, for a reason that is kept',
+    access: 'studioOwner',
+    params: passParams,
+    body: creditAdjustment,
+    reply: pass,
+  },
+  endPass: {
+    method: 'POST',
+    path: '/studios/:id/passes/:passId/end',
+    summary: 'Ends a pass that the studio granted',
+    access: 'studioOwner',
+    params: passParams,
+    reply: pass,
+  },
+  waitingGrants: {
+    method: 'GET',
+    path: '/studios/:id/grants',
+    summary: "The passes granted to e-mail addresses that haven't been accepted",
+    access: 'studioOwner',
+    params: idParams,
+    query: clientsQuery,
+    reply: pageOf(waitingGrant),
+  },
+  grantToAddress: {
+    method: 'POST',
+    path: '/studios/:id/grants',
+    summary: 'Grants a pass to an e-mail address, where it waits to be accepted',
+    access: 'studioOwner',
+    params: idParams,
+    body: newGrant,
+    reply: waitingGrant,
+  },
+  withdrawGrant: {
+    method: 'DELETE',
+    path: '/studios/:id/grants/:grantId',
+    summary: "Withdraws a pass that hasn't been accepted",
+    access: 'studioOwner',
+    params: idParams.extend({ grantId: id }),
+  },
+  offeredGrants: {
+    method: 'GET',
+    path: '/grants',
+    summary: "The passes that wait at the caller's address",
+    access: 'signedIn',
+    query: pageQuery,
+    reply: pageOf(offeredGrant),
+  },
+  acceptGrant: {
+    method: 'POST',
+    path: '/grants/:id/accept',
+    summary: 'Accepts a pass, which shows the caller to its studio. A repeat gives the same pass',
+    access: 'signedIn',
+    params: idParams,
+    reply: subscription,
+  },
+  declineGrant: {
+    method: 'POST',
+    path: '/grants/:id/decline',
+    summary: "Declines a pass. The studio isn't told",
+    access: 'signedIn',
+    params: idParams,
+  },
+} as const satisfies Routes;

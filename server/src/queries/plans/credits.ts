@@ -1,9 +1,8 @@
 import type { CreditReason } from '@eightcount/contract/schemas/plans';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
+import type { Position } from '../../core/paging';
 import type { Row } from '../../core/tables';
-
-export type SubscriptionRow = Row<'subscriptions'>;
 
 export interface CreditChange {
   subscriptionId: string;
@@ -11,18 +10,6 @@ export interface CreditChange {
   reason: CreditReason;
   bookingId?: string;
   note?: string;
-}
-
-export function lockPassesAtStudio(db: Database, userId: string, studioId: string): Promise<SubscriptionRow[]> {
-  return db
-    .selectFrom('subscriptions')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('studioId', '=', studioId)
-    .where('status', '<>', 'ended')
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
 }
 
 /** Writes the history and the balances in one statement, so that the two can't drift apart. */
@@ -45,4 +32,24 @@ export async function applyCreditChanges(db: Database, changes: CreditChange[], 
     from (select subscription_id, sum(delta) as delta from written group by subscription_id) as total
     where subscriptions.id = total.subscription_id
   `.execute(db);
+}
+
+/** Newest first. */
+export function listCreditChanges(
+  db: Database,
+  subscriptionId: string,
+  { after, limit }: { after?: Position; limit: number },
+): Promise<(Row<'creditChanges'> & { sessionTitle: string | null })[]> {
+  let query = db
+    .selectFrom('creditChanges')
+    .leftJoin('bookings', 'bookings.id', 'creditChanges.bookingId')
+    .leftJoin('sessions', 'sessions.id', 'bookings.sessionId')
+    .selectAll('creditChanges')
+    .select('sessions.title as sessionTitle')
+    .where('creditChanges.subscriptionId', '=', subscriptionId);
+  if (after) {
+    const lastSeen = db.selectFrom('creditChanges').select('serial').where('id', '=', after.id);
+    query = query.where('creditChanges.serial', '<', lastSeen);
+  }
+  return query.orderBy('creditChanges.serial', 'desc').limit(limit).execute();
 }

@@ -1,0 +1,53 @@
+import type { Page } from '@eightcount/contract/schemas/common';
+import { MAX_PLANS, type NewPlan, type Plan } from '@eightcount/contract/schemas/plans';
+import type { Context } from '../../core/context';
+import { wholeList } from '../../core/paging';
+import { orNotFound, Refusal } from '../../core/refusal';
+import type { PlanTerms } from '../../core/tables/plans';
+import { inTransaction } from '../../core/transaction';
+import { insertPlan, listPlansOnSale, lockPlan, updatePlan } from '../../queries/plans/plans';
+import { findStudio } from '../../queries/studios/studios';
+import { lockName } from '../../queries/system/locks';
+import { presentPlan } from './present';
+import { hasSameTerms, registerPrice } from './prices';
+
+function requestedTerms(request: NewPlan): PlanTerms {
+  const { name, priceCents, credits } = request;
+  return { name, priceCents, credits, days: request.kind === 'membership' ? request.periodDays : request.validDays };
+}
+
+export async function listPlans({ db }: Context, studioId: string): Promise<Page<Plan>> {
+  const { currency } = orNotFound(await findStudio(db, studioId));
+  const plans = await listPlansOnSale(db, studioId);
+  return wholeList(plans.map((plan) => presentPlan(plan, currency)));
+}
+
+export async function createPlan(context: Context, studioId: string, request: NewPlan): Promise<Plan> {
+  const { currency } = orNotFound(await findStudio(context.db, studioId));
+  const plan = await inTransaction(context, async ({ db, clock }) => {
+    await lockName(db, `plans:${studioId}`);
+    const others = await listPlansOnSale(db, studioId);
+    if (others.length >= MAX_PLANS) throw new Refusal('too_many_plans', { max: MAX_PLANS });
+    return insertPlan(db, { ...requestedTerms(request), kind: request.kind, studioId, createdAt: clock.now() });
+  });
+  return presentPlan(await registerPrice(context, plan, currency), currency);
+}
+
+export async function editPlan(context: Context, studioId: string, planId: string, request: NewPlan): Promise<Plan> {
+  const { currency } = orNotFound(await findStudio(context.db, studioId));
+  const terms = requestedTerms(request);
+  const plan = await inTransaction(context, async ({ db }) => {
+    const current = orNotFound(await lockPlan(db, studioId, planId));
+    if (current.kind !== request.kind) throw new Refusal('plan_kind_fixed');
+    return hasSameTerms(current, terms) ? current : updatePlan(db, planId, { ...terms, providerPriceId: null });
+  });
+  return presentPlan(await registerPrice(context, plan, currency), currency);
+}
+
+/** No plan is deleted, even an unsold one: a receipt for it may still be on its way. */
+export function retirePlan(context: Context, studioId: string, planId: string): Promise<void> {
+  return inTransaction(context, async ({ db, clock }) => {
+    const plan = orNotFound(await lockPlan(db, studioId, planId));
+    await updatePlan(db, plan.id, { retiredAt: clock.now() });
+  });
+}

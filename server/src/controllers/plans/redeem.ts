@@ -1,0 +1,78 @@
+import { blocksPurchaseOf } from '@eightcount/contract/rules/passes';
+import { addHours } from 'date-fns';
+import type { Context } from '../../core/context';
+import { Refusal } from '../../core/refusal';
+import { enqueue } from '../../core/queue';
+import { inTransaction, type Transaction } from '../../core/transaction';
+import type { Receipt } from '../../ports/billing';
+import { findPayment } from '../../queries/billing/payments';
+import { lockCurrentPasses } from '../../queries/plans/passes';
+import { lockOffer, type Offer } from '../../queries/plans/plans';
+import { lockUser } from '../../queries/users/users';
+import { claimReceipt, recordPayment } from '../billing/payments';
+import { issuePass } from './lifecycle';
+import { refundUnwanted } from './refundUnwanted';
+import { checkMembership } from './renewal';
+import { stopRenewalQueue } from './stopRenewals';
+
+interface PlanItem {
+  providerPriceId: string;
+  renewalOf?: string;
+}
+
+async function buysPass(tx: Transaction, receipt: Receipt, offer: Offer): Promise<boolean> {
+  if (offer.retiredAt || receipt.amountCents !== offer.priceCents || receipt.currency !== offer.currency) return false;
+
+  // The lock also makes two receipts for one membership take turns.
+  const buyer = await lockUser(tx.db, receipt.userId);
+  const held = await lockCurrentPasses(tx.db, { userId: buyer.id, studioId: offer.studioId });
+  return !buyer.deletedAt && !held.some((pass) => blocksPurchaseOf(pass, offer.planId));
+}
+
+function issueBoughtPass(tx: Transaction, { userId, providerRef }: Receipt, offer: Offer): Promise<string> {
+  const { studioId, planId, kind, name, credits, priceCents } = offer;
+  const now = tx.clock.now();
+  return issuePass(tx, {
+    userId,
+    studioId,
+    planId,
+    source: 'purchase',
+    kind,
+    name,
+    credits,
+    priceCents,
+    providerRef,
+    paymentRef: providerRef,
+    periodEnd: addHours(now, offer.days * 24),
+    // The first check brings a membership's end into step with the vendor's.
+    checkAt: kind === 'membership' ? now : null,
+  });
+}
+
+async function redeemOnce(tx: Transaction, item: PlanItem, receipt: Receipt): Promise<void> {
+  if (!(await claimReceipt(tx, receipt.providerRef))) return;
+  const offer = await lockOffer(tx.db, item.providerPriceId);
+  if (!offer) throw new Refusal('receipt_unknown');
+
+  const isWanted = !item.renewalOf && (await buysPass(tx, receipt, offer));
+  const subscriptionId = isWanted ? await issueBoughtPass(tx, receipt, offer) : null;
+  const { userId, providerRef, amountCents, currency } = receipt;
+  const { studioId } = offer;
+  const payment = await recordPayment(tx, { userId, studioId, subscriptionId, providerRef, amountCents, currency });
+  if (isWanted) return;
+
+  await refundUnwanted(tx, payment);
+  if (offer.kind === 'membership')
+    await enqueue(tx, stopRenewalQueue, [{ providerRef: item.renewalOf ?? providerRef }]);
+}
+
+/** Records a payment for a plan, and makes its pass or refunds it. Safe to repeat. */
+export async function redeemPlanReceipt(context: Context, item: PlanItem, receipt: Receipt): Promise<void> {
+  if (item.renewalOf) {
+    // A restore hands in renewals too. They belong to the membership that the first payment bought, if it bought one.
+    const first = await findPayment(context.db, item.renewalOf);
+    if (!first) throw new Refusal('receipt_unknown');
+    if (first.subscriptionId) return checkMembership(context, { subscriptionId: first.subscriptionId });
+  }
+  await inTransaction(context, (tx) => redeemOnce(tx, item, receipt));
+}

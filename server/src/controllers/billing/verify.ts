@@ -5,10 +5,12 @@ import type { Receipt } from '../../ports/billing';
 import { findPayment } from '../../queries/billing/payments';
 import { getOwnBooking } from '../bookings/read';
 import { isExactPrice, redeemBookingReceipt } from '../bookings/receipts';
+import { redeemPlanReceipt } from '../plans/redeem';
 import { askProvider } from './provider';
 
 async function redeem(context: Context, receipt: Receipt): Promise<void> {
   if (receipt.item.kind === 'booking') return redeemBookingReceipt(context, receipt.item.bookingId, receipt);
+  return redeemPlanReceipt(context, receipt.item, receipt);
 }
 
 /** The phone only names a payment. What it bought, for whom and for how much is the provider's to say. */

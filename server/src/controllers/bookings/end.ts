@@ -5,7 +5,7 @@ import { listPaymentsForBookings } from '../../queries/billing/payments';
 import type { BookingRow } from '../../queries/bookings/bookings';
 import { markCancelled } from '../../queries/bookings/cancellations';
 import { queueRefunds } from '../billing/refunds';
-import { changeCredits } from '../plans/credits';
+import { returnCredits } from '../plans/returnCredits';
 import { announceBookings } from './announce';
 
 /**
@@ -26,12 +26,7 @@ export async function endBookings(
   );
 
   const withCredit = cancelled.filter((booking) => booking.returned === 'credit');
-  await changeCredits(
-    tx,
-    withCredit.flatMap(({ id, subscriptionId }) =>
-      subscriptionId ? [{ subscriptionId, bookingId: id, delta: 1, reason: 'return' }] : [],
-    ),
-  );
+  await returnCredits(tx, withCredit, { byStudio: reason === 'by_studio' });
 
   const refundedIds = cancelled.filter((booking) => booking.returned === 'refund').map((booking) => booking.id);
   if (refundedIds.length > 0) await queueRefunds(tx, await listPaymentsForBookings(tx.db, refundedIds));

@@ -8,7 +8,7 @@ const acceptedGrants = sql`
 `;
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely derives the row's type from this.
-function selectClients(db: Database, studioId: string) {
+export function selectClients(db: Database, studioId: string) {
   return db
     .selectFrom('studioClients')
     .innerJoin('users', 'users.id', 'studioClients.userId')

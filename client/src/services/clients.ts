@@ -1,0 +1,4 @@
+import { clientRoutes } from '@eightcount/contract/routes/clients';
+import { serviceOf } from './api';
+
+export const clientService = serviceOf(clientRoutes);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { text } from './common';
+import { language } from './users';
 
 export const place = z.object({
   id: z.string(),
@@ -16,5 +17,11 @@ export const place = z.object({
 });
 export type Place = z.output<typeof place>;
 
-export const placesQuery = z.object({ q: text(100).min(1), country: text(2).toUpperCase().optional() });
+export const placesQuery = z.object({
+  q: text(100).min(1),
+  /** The phone's country, whose places come first. Some phones report a wider region, such as 419. */
+  country: text(3).toUpperCase().optional(),
+  /** For the names of countries. */
+  language: language.default('en'),
+});
 export type PlacesQuery = z.output<typeof placesQuery>;

@@ -6,3 +6,4 @@ create table follows (
   primary key (user_id, target_id)
 );
 create index on follows (target_id);
+create index on follows (user_id, created_at, target_id);

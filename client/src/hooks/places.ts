@@ -1,6 +1,8 @@
 import type { Page } from '@eightcount/contract/schemas/common';
 import type { Place } from '@eightcount/contract/schemas/places';
+import type { Language } from '@eightcount/contract/schemas/users';
 import { useLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
 import { useSettled } from '../core/timers';
 import { placeService } from '../services/places';
 import { useData, type Data } from './serverData';
@@ -8,5 +10,9 @@ import { useData, type Data } from './serverData';
 export function usePlaceSuggestions(typed: string): Data<Page<Place>> {
   const q = useSettled(typed.trim());
   const country = useLocales()[0].regionCode ?? undefined;
-  return useData(placeService.suggest, q ? { query: { q, country } } : null, { keepPrevious: true, isSteady: true });
+  const language = useTranslation().i18n.language as Language;
+  return useData(placeService.suggest, q ? { query: { q, country, language } } : null, {
+    keepPrevious: true,
+    isSteady: true,
+  });
 }

@@ -1,3 +1,5 @@
-import type { Endpoint } from '../endpoint';
+import { placeRoutes } from '@eightcount/contract/routes/places';
+import { suggestPlaces } from '../../controllers/places/suggest';
+import { endpoint } from '../endpoint';
 
-export const placeEndpoints: Endpoint[] = [];
+export const placeEndpoints = [endpoint(placeRoutes.suggest, (context, { query }) => suggestPlaces(context, query))];

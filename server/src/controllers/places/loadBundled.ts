@@ -1,3 +1,14 @@
 import type { Transaction } from '../../core/transaction';
+import { analyzePlaces, hasPlaces } from '../../queries/places/load';
+import { readCanadianPostcodes, readPostalFile, readTowns, US_POSTAL_FILE } from './sources';
+import { storePlaces } from './store';
 
-export async function loadBundledPlaces(_tx: Transaction): Promise<void> {}
+/** Fills the table at the first start: the world's towns, and US and Canadian postcodes. */
+export async function loadBundledPlaces(tx: Transaction): Promise<void> {
+  if (await hasPlaces(tx.db)) return;
+
+  await storePlaces(tx, readTowns());
+  await storePlaces(tx, readPostalFile(US_POSTAL_FILE));
+  await storePlaces(tx, readCanadianPostcodes());
+  await analyzePlaces(tx.db);
+}

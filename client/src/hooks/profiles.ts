@@ -1,0 +1,32 @@
+import type { ProfileSummary, StudioProfile, TeacherProfile } from '@eightcount/contract/schemas/profiles';
+import type { Session } from '@eightcount/contract/schemas/sessions';
+import { profileService } from '../services/profiles';
+import { useChange, useData, usePagedData, type Change, type Data, type PagedData } from './serverData';
+
+export function useTeacherProfile(id: string): Data<TeacherProfile> {
+  return useData(profileService.teacher, { params: { id } });
+}
+
+export function useStudioProfile(id: string): Data<StudioProfile> {
+  return useData(profileService.studio, { params: { id } });
+}
+
+export function useUpcomingSessions({ kind, id }: Pick<ProfileSummary, 'kind' | 'id'>): PagedData<Session> {
+  const teachers = usePagedData(
+    profileService.teacherSessions,
+    kind === 'teacher' ? { params: { id }, query: {} } : null,
+  );
+  const studios = usePagedData(profileService.studioSessions, kind === 'studio' ? { params: { id }, query: {} } : null);
+  return kind === 'teacher' ? teachers : studios;
+}
+
+export function useFollowing(): PagedData<ProfileSummary> {
+  return usePagedData(profileService.following, { query: {} });
+}
+
+/** Follows a teacher or a studio, or stops. `isFollowed` is the state that is wanted. */
+export function useFollow(): Change<{ id: string; isFollowed: boolean }> {
+  return useChange(({ id, isFollowed }) =>
+    (isFollowed ? profileService.follow : profileService.unfollow)({ params: { id } }),
+  );
+}

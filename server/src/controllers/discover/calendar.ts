@@ -1,0 +1,31 @@
+import { addLocalDays } from '@eightcount/contract/rules/localDates';
+import { daysOfMonth } from '@eightcount/contract/rules/months';
+import type { Page } from '@eightcount/contract/schemas/common';
+import { CITY_RADIUS_KM, type CalendarDay, type MonthQuery } from '@eightcount/contract/schemas/discover';
+import type { Context } from '../../core/context';
+import { wholeList } from '../../core/paging';
+import { fromWallClock } from '../../core/time';
+import { countSessionsByDay } from '../../queries/discover/calendar';
+import { areaOf } from './area';
+
+export async function countMonth(
+  context: Context,
+  viewerId: string,
+  { month, ...city }: MonthQuery,
+): Promise<Page<CalendarDay>> {
+  const dates = daysOfMonth(month);
+  const from = `${month}-01`;
+  const area = await areaOf(context, viewerId, { ...city, radiusKm: CITY_RADIUS_KM, from, to: dates.at(-1) });
+  const days = new Map<string, CalendarDay>();
+
+  for (const period of area.periods) {
+    const dayStarts = dates.map((date) => fromWallClock(date, period.timezone));
+    for (const row of await countSessionsByDay(context.db, { ...area, periods: [period] }, dayStarts)) {
+      const date = addLocalDays(from, row.day);
+      const day = days.get(date) ?? { date, counts: { class: 0, workshop: 0, event: 0 } };
+      day.counts[row.kind] += row.count;
+      days.set(date, day);
+    }
+  }
+  return wholeList(dates.flatMap((date) => days.get(date) ?? []));
+}

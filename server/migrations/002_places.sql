@@ -13,7 +13,7 @@ create table places (
 );
 create index on places using spgist (point(lng, lat)) where timezone is not null;
 
--- Each way to type a place. A foreign key would triple the time of the first start.
+-- Each way to type a place. It has no foreign key, whose checks would slow the first start.
 create table place_spellings (
   spelling text collate "C" not null,
   place_id text collate "C" not null,

@@ -7,8 +7,8 @@ import { storePlaces } from './store';
 export async function loadBundledPlaces(tx: Transaction): Promise<void> {
   if (await hasPlaces(tx.db)) return;
 
-  await storePlaces(tx, readTowns());
-  await storePlaces(tx, readPostalFile(US_POSTAL_FILE));
-  await storePlaces(tx, readCanadianPostcodes());
+  await storePlaces(tx.db, readTowns());
+  await storePlaces(tx.db, readPostalFile(US_POSTAL_FILE));
+  await storePlaces(tx.db, readCanadianPostcodes());
   await analyzePlaces(tx.db);
 }

@@ -19,7 +19,6 @@ import { language } from '../schemas/users';
 export const studioRefusals = {
   unknown_currency: 422,
   studio_in_use: 409,
-  too_many_studios: 409,
   room_name_taken: 409,
   too_many_rooms: 409,
   too_many_teachers: 409,

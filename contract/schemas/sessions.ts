@@ -42,13 +42,15 @@ export const session = z.object({
 });
 export type Session = z.output<typeof session>;
 
+export const MAX_DURATION_MIN = 480;
+
 export const sessionFields = z.object({
   title: text(100).min(1),
   styleId,
   level,
   kind: sessionKind,
   localStart: localDateTime,
-  durationMin: z.int().min(15).max(480),
+  durationMin: z.int().min(15).max(MAX_DURATION_MIN),
   capacity: z.int().min(1).max(500),
   priceCents: cents,
   isPublic: z.boolean(),

@@ -59,11 +59,11 @@ create table sessions (
   cell integer not null,
   created_at timestamptz not null,
   check (ends_at - starts_at = make_interval(mins => duration_min)),
-  -- Deferrable, so that one statement may move a whole series onto its own old dates.
+  -- Deferred, so that a whole series may move onto its own old dates.
   constraint one_session_a_room exclude using gist (room_id with =, tstzrange(starts_at, ends_at) with &&)
-    where (status = 'scheduled' and room_id is not null) deferrable,
+    where (status = 'scheduled' and room_id is not null) initially deferred,
   constraint one_session_a_teacher exclude using gist (teacher_id with =, tstzrange(starts_at, ends_at) with &&)
-    where (status = 'scheduled' and teacher_id is not null) deferrable
+    where (status = 'scheduled' and teacher_id is not null) initially deferred
 );
 create index on sessions (studio_id, starts_at, id);
 create index on sessions (teacher_id, starts_at, id) where teacher_id is not null;

@@ -3,12 +3,14 @@ import { createInstance } from 'i18next';
 import deAuth from './de/auth.json';
 import deNotifications from './de/notifications.json';
 import deReports from './de/reports.json';
+import deStudios from './de/studios.json';
 import enAuth from './en/auth.json';
 import enNotifications from './en/notifications.json';
 import enReports from './en/reports.json';
+import enStudios from './en/studios.json';
 
-const en = { auth: enAuth, notifications: enNotifications, reports: enReports };
-const de: typeof en = { auth: deAuth, notifications: deNotifications, reports: deReports };
+const en = { auth: enAuth, notifications: enNotifications, reports: enReports, studios: enStudios };
+const de: typeof en = { auth: deAuth, notifications: deNotifications, reports: deReports, studios: deStudios };
 
 const i18n = createInstance();
 // The mail layout escapes whole paragraphs, and all else is plain text.

@@ -1,52 +1,62 @@
-import { addLocalDays } from '@eightcount/contract/rules/localDates';
+import { addLocalWeeks, isClosedOn, WEEKS_AHEAD } from '@eightcount/contract/rules/schedule';
 import type { Page } from '@eightcount/contract/schemas/common';
 import type { NewSession, Session } from '@eightcount/contract/schemas/sessions';
-import { addMinutes } from 'date-fns';
 import type { Context } from '../../core/context';
-import { cellOf } from '../../core/mapCells';
 import { wholeList } from '../../core/paging';
-import { orNotFound, Refusal } from '../../core/refusal';
-import { fromWallClock } from '../../core/time';
-import { inTransaction } from '../../core/transaction';
+import { Refusal } from '../../core/refusal';
+import type { SessionTemplate } from '../../core/tables/sessions';
+import type { Transaction } from '../../core/transaction';
 import { listSessionDetails } from '../../queries/sessions/details';
-import { insertRepeatRule, insertSessions } from '../../queries/sessions/sessions';
-import { hasRoom, hasTeacher } from '../../queries/studios/members';
-import { findStudio, type StudioRow } from '../../queries/studios/studios';
+import { insertRepeatRule } from '../../queries/sessions/series';
+import { insertSessions } from '../../queries/sessions/sessions';
+import type { StudioRow } from '../../queries/studios/studios';
+import { withLockedStudio } from '../studios/lock';
+import { admitTeacherAndRoom, comingClosures, requireFuture, requireOpenAt } from './checks';
+import { requireNoClash } from './clashes';
+import { extensionTime, lastWeekOf } from './dates';
 import { presentSession } from './present';
+import { draftSession, draftWeek, templateOf } from './template';
 
-const WEEKS_AHEAD = 8;
+type Request = NewSession & SessionTemplate;
 
-async function requireStudiosOwn({ db }: Context, studio: StudioRow, { teacherId, roomId }: NewSession): Promise<void> {
-  if (teacherId && teacherId !== studio.ownerId && !(await hasTeacher(db, studio.id, teacherId))) {
-    throw new Refusal('teacher_not_at_studio');
-  }
-  if (roomId && !(await hasRoom(db, studio.id, roomId))) throw new Refusal('room_not_at_studio');
+async function addOneOff(tx: Transaction, studio: StudioRow, request: Request): Promise<string[]> {
+  const date = draftSession(tx, studio, request, request.localStart);
+  await requireOpenAt(tx, studio, [date.startsAt]);
+  await requireNoClash(tx, studio, [date]);
+  return insertSessions(tx.db, [date]);
 }
 
-export function scheduleSession(context: Context, studioId: string, request: NewSession): Promise<Page<Session>> {
-  const { localStart, repeatsWeekly, ...fields } = request;
+/** Makes the first eight weeks' dates, but for those on which the studio is closed. */
+async function addSeries(tx: Transaction, studio: StudioRow, request: Request): Promise<string[]> {
+  const { localStart: firstStart } = request;
+  const lastWeek = lastWeekOf(firstStart, request.repeatsUntil);
+  const weeks = { firstStart, lastWeek, nextWeek: Math.min(WEEKS_AHEAD, (lastWeek ?? Infinity) + 1) };
+  const rule = await insertRepeatRule(tx.db, {
+    ...templateOf(request),
+    ...weeks,
+    studioId: studio.id,
+    extendsAt: extensionTime(weeks, studio.timezone),
+  });
 
-  return inTransaction(context, async (tx) => {
-    const now = tx.clock.now();
-    const studio = orNotFound(await findStudio(tx.db, studioId));
-    if (fromWallClock(localStart, studio.timezone) <= now) throw new Refusal('starts_in_past');
-    await requireStudiosOwn(tx, studio, request);
+  const closures = await comingClosures(tx, studio);
+  const dates = Array.from({ length: rule.nextWeek }, (_, week) => week)
+    .filter((week) => !isClosedOn(closures, addLocalWeeks(firstStart, week)))
+    .map((week) => draftWeek(tx, studio, rule, week));
+  if (dates.length === 0) throw new Refusal('closed_that_day', { localStart: firstStart });
 
-    const rule = repeatsWeekly ? await insertRepeatRule(tx.db, { studioId }) : null;
-    const shared = {
-      ...fields,
-      studioId,
-      repeatRuleId: rule?.id,
-      currency: studio.currency,
-      cell: cellOf(studio),
-      createdAt: now,
-    };
-    const dates = Array.from({ length: rule ? WEEKS_AHEAD : 1 }, (_, week) => {
-      const startsAt = fromWallClock(addLocalDays(localStart, 7 * week), studio.timezone);
-      return { ...shared, startsAt, endsAt: addMinutes(startsAt, fields.durationMin) };
-    });
+  await requireNoClash(tx, studio, dates, rule);
+  return insertSessions(tx.db, dates);
+}
 
-    const sessions = await listSessionDetails(tx.db, await insertSessions(tx.db, dates));
+export function scheduleSession(context: Context, studioId: string, newSession: NewSession): Promise<Page<Session>> {
+  const request = { ...newSession, teacherId: newSession.teacherId ?? null, roomId: newSession.roomId ?? null };
+
+  return withLockedStudio(context, studioId, async (tx, studio) => {
+    requireFuture(tx, studio, request.localStart);
+    await admitTeacherAndRoom(tx, studio, request);
+
+    const ids = request.repeatsWeekly ? await addSeries(tx, studio, request) : await addOneOff(tx, studio, request);
+    const sessions = await listSessionDetails(tx.db, ids);
     return wholeList(sessions.map((session) => presentSession(tx, session)));
   });
 }

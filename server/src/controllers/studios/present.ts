@@ -1,8 +1,10 @@
-import type { Studio, StudioSummary } from '@eightcount/contract/schemas/studios';
+import type { Invitation, Studio, StudioSummary, StudioTeacher } from '@eightcount/contract/schemas/studios';
 import type { Context } from '../../core/context';
 import { mediaUrl } from '../../core/mediaLinks';
 import { utcOffsetMin } from '../../core/time';
+import type { InvitationWithStudio, InvitationWithTeacher } from '../../queries/studios/invitations';
 import type { StudioRow } from '../../queries/studios/studios';
+import { presentPerson } from '../users/present';
 
 export function presentStudioSummary(
   context: Context,
@@ -29,4 +31,17 @@ export function presentStudio(context: Context, row: StudioRow): Studio {
     cancelWindowHours: row.cancelWindowHours,
     createdAt: row.createdAt.toISOString(),
   };
+}
+
+export function presentStudioTeacher(context: Context, row: InvitationWithTeacher): StudioTeacher {
+  const { id, status, teacherId, displayName, avatarKey, canCheckIn } = row;
+  if (teacherId === null) return { id, status, canCheckIn, email: row.email, teacher: null };
+
+  const teacher = presentPerson(context, { id: teacherId, displayName: displayName ?? '', avatarKey });
+  return { id, status, canCheckIn, email: null, teacher };
+}
+
+export function presentInvitation(context: Context, row: InvitationWithStudio): Invitation {
+  const { id, status, canCheckIn } = row;
+  return { id, status, canCheckIn, studio: presentStudioSummary(context, { ...row, id: row.studioId }) };
 }

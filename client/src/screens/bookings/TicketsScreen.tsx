@@ -90,7 +90,7 @@ export function TicketsScreen(): ReactNode {
   return (
     <Screen isTab title={t('list.title')} scrolls={false}>
       <View className="px-4 py-2">
-        <Segments
+        <Segments<typeof when>
           value={when}
           onChange={setWhen}
           options={[

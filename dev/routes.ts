@@ -107,6 +107,13 @@ export const testRoutes = {
     access: 'public',
     body: z.array(z.enum(['billing', 'push', 'mail'])),
   },
+  chargeRenewal: {
+    method: 'POST',
+    path: '/dev/renewal',
+    summary: "Ends a membership's period at the vendor",
+    access: 'public',
+    body: purchase.extend({ outcome: z.enum(['paid', 'declined']) }),
+  },
   runJobs: {
     method: 'POST',
     path: '/dev/jobs',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const id = z.uuid();
+/** In lower case, as PostgreSQL gives it back, so that ids can be compared. */
+export const id = z.uuid().toLowerCase();
 export const idParams = z.object({ id });
 
 /** A moment, in UTC. */

@@ -86,7 +86,9 @@ export class FakeBillingProvider implements BillingProvider {
       membership.status = 'past_due';
     } else {
       const { price, periodEnd } = membership;
-      const receipt = { ...entry(this.books.receipts, providerRef), providerRef: `fake-renewal-${randomUUID()}` };
+      const first = entry(this.books.receipts, providerRef);
+      const item = { ...first.item, renewalOf: providerRef };
+      const receipt = { ...first, item, providerRef: `fake-renewal-${randomUUID()}` };
       this.books.receipts.set(receipt.providerRef, receipt);
       membership.renewals.push({ providerRef: receipt.providerRef, amountCents: price.amountCents, paidAt: periodEnd });
       membership.status = 'active';

@@ -53,6 +53,7 @@ function testEndpoints(server: DevServer): Endpoint[] {
   return [
     endpoint(testRoutes.reset, () => reset(server)),
     endpoint(testRoutes.runJobs, () => runJobs(server)),
+    endpoint(testRoutes.chargeRenewal, (_, { body }) => server.billing.chargeRenewal(body.providerRef, body.outcome)),
     endpoint(testRoutes.setClock, (_, { body }) => server.clock.set(body.now)),
     endpoint(testRoutes.mails, (_, { query }) => server.mailbox.mails.filter((mail) => mail.to === query.to)),
     endpoint(testRoutes.setOutages, (_, { body }) => {

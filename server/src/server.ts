@@ -16,6 +16,7 @@ import { migrate } from './core/migrate';
 import { inTransaction } from './core/transaction';
 import { jobs } from './jobs';
 import { startWorker, type Worker } from './jobs/worker';
+import type { MediaStore } from './ports/mediaStore';
 import { lockName } from './queries/system/locks';
 
 export interface Server {
@@ -30,6 +31,15 @@ export interface Server {
 
 // Job polling and the socket relay have connections of their own, so that a rush of requests can't starve them.
 const BACKGROUND_POOL_SIZE = 4;
+
+async function openMediaStore({ MEDIA_DIR, S3_URL }: Settings): Promise<MediaStore> {
+  const disk = createDiskMediaStore(MEDIA_DIR);
+  if (!S3_URL) return disk;
+
+  // Loaded only when it is used, since the S3 client is large.
+  const { createS3MediaStore } = await import('./adapters/s3MediaStore');
+  return createS3MediaStore(S3_URL, disk);
+}
 
 /** Migrates and assembles a server. It serves nothing until `listen` or `work` is called. */
 export async function createServer(settings: Settings, handedIn: HandedIn): Promise<Server> {
@@ -46,7 +56,7 @@ export async function createServer(settings: Settings, handedIn: HandedIn): Prom
     log,
     db: openDatabase(pool),
     mail: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    media: createDiskMediaStore(settings.MEDIA_DIR),
+    media: await openMediaStore(settings),
     encoder: ffmpegEncoder,
     jobs: createJobStore(boss),
     live: sockets,

@@ -60,7 +60,7 @@ function createFormat(language: Language): Format {
 
 const formats: Partial<Record<Language, Format>> = {};
 
-function formatFor(language: Language): Format {
+export function formatFor(language: Language): Format {
   return (formats[language] ??= createFormat(language));
 }
 

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import type { Mailer } from '../ports/mail';
+import { AddressRejected, type Mailer } from '../ports/mail';
 
 const TIMEOUT_MS = 8_000;
 
@@ -13,7 +13,9 @@ export function createSmtpMailer(url: string, from: string): Mailer {
 
   return {
     async send(mail) {
-      await transport.sendMail(mail);
+      await transport.sendMail(mail).catch((error) => {
+        throw error.command === 'RCPT TO' && error.responseCode >= 500 ? new AddressRejected() : error;
+      });
     },
     close: () => transport.close(),
   };

@@ -1,4 +1,6 @@
-export type PurchasedItem = { kind: 'booking'; bookingId: string } | { kind: 'plan'; providerPriceId: string };
+/** A membership's later charges name its first payment in `renewalOf`. */
+export type PurchasedItem =
+  { kind: 'booking'; bookingId: string } | { kind: 'plan'; providerPriceId: string; renewalOf?: string };
 
 /** What the provider says that a payment bought, for whom and for how much. */
 export interface Receipt {
@@ -20,6 +22,7 @@ export interface Price {
 
 export interface MembershipState {
   status: 'active' | 'past_due' | 'cancelling' | 'ended';
+  /** The end of what has been paid for. */
   periodEnd: Date;
   /** Each charge after the first, oldest first. */
   renewals: { providerRef: string; amountCents: number; paidAt: Date }[];

@@ -4,6 +4,7 @@ import { Refusal } from '../../core/refusal';
 import { requireKnownTimezone } from '../../core/time';
 import { inTransaction, type Transaction } from '../../core/transaction';
 import { getUser, lockUser, updateUser, type UserRow } from '../../queries/users/users';
+import { requireMayPost } from '../community/posting';
 import { storePicture } from '../media/pictures';
 import { queueFileRemoval } from '../media/removal';
 import { presentUser } from './present';
@@ -11,7 +12,7 @@ import { presentUser } from './present';
 const AVATAR_SIZE = { width: 512, height: 512 };
 
 /** A request that was under way while the account was deleted must not fill it again. */
-async function lockLivingUser(tx: Transaction, userId: string): Promise<UserRow> {
+export async function lockLivingUser(tx: Transaction, userId: string): Promise<UserRow> {
   const user = await lockUser(tx.db, userId);
   if (user.deletedAt) throw new Refusal('signed_out');
   return user;
@@ -27,12 +28,16 @@ export async function updateOwnUser(context: Context, userId: string, changes: U
 
   return inTransaction(context, async (tx) => {
     const user = await lockLivingUser(tx, userId);
+    const { displayName = user.displayName, bio = user.bio } = fields;
+    if (displayName !== user.displayName || bio !== user.bio) await requireMayPost(tx, userId);
+
     const termsAcceptedAt = user.termsAcceptedAt ?? (acceptsTerms ? tx.clock.now() : null);
     return presentUser(tx, await updateUser(tx.db, userId, { ...fields, termsAcceptedAt }));
   });
 }
 
 export async function setOwnPicture(context: Context, userId: string, picture: Buffer | null): Promise<User> {
+  if (picture) await requireMayPost(context, userId);
   const avatarKey = picture && (await storePicture(context, picture, AVATAR_SIZE));
 
   return inTransaction(context, async (tx) => {

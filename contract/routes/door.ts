@@ -18,6 +18,7 @@ export const doorRefusals = {
   ticket_cancelled: 409,
   not_a_ticket: 404,
   check_in_not_allowed: 403,
+  not_a_client: 422,
   no_attendees: 409,
 } as const;
 

@@ -21,15 +21,23 @@ export const rosterEntry = z.object({
 });
 export type RosterEntry = z.output<typeof rosterEntry>;
 
-/** What the caller is to a session: its studio's owner, or its teacher, with or without the right to check in. */
-export const doorRole = z.enum(['owner', 'teacher_at_door', 'teacher']);
-export type DoorRole = z.output<typeof doorRole>;
+export const doorObstacle = z.enum(['check_in_not_allowed', 'check_in_too_early', 'check_in_too_late']);
+export type DoorObstacle = z.output<typeof doorObstacle>;
 
 /** It comes whole, so that the door can count and search it. The waitlist is in the order of its line. */
-export const roster = z.object({ session, role: doorRole, items: z.array(rosterEntry), nextCursor: z.null() });
+export const roster = z.object({
+  items: z.array(rosterEntry),
+  nextCursor: z.null(),
+  session,
+  isOwner: z.boolean(),
+  /** These two go by the server's clock, which is the one that decides. */
+  canScan: z.boolean(),
+  whyListIsClosed: doorObstacle.nullable(),
+});
 export type Roster = z.output<typeof roster>;
 
-export const MAX_QR_TEXT_LENGTH = 200;
+// The most that any QR code holds.
+const MAX_QR_TEXT_LENGTH = 7089;
 
 export const checkInRequest = z.union([z.object({ qrToken: text(MAX_QR_TEXT_LENGTH) }), z.object({ bookingId: id })]);
 export type CheckInRequest = z.output<typeof checkInRequest>;

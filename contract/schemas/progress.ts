@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { id, instant, localDate, text } from './common';
-import { styleId } from './styles';
 
 export const entryType = z.enum(['class', 'practice', 'note']);
 export type EntryType = z.output<typeof entryType>;
@@ -18,7 +17,7 @@ export const progressEntry = z.object({
   rating: z.int().nullable(),
   note: z.string().nullable(),
   at: instant,
-  session: z.object({ title: z.string(), styleId, studioName: z.string() }).nullable(),
+  session: z.object({ title: z.string(), studioName: z.string() }).nullable(),
   /** The video that was practised, or those linked to the class, as far as they can still be watched. */
   videos: z.array(videoGlimpse),
 });

@@ -1,3 +1,4 @@
-import type { Job } from './job';
+import { closeOutEndedSessions } from '../controllers/door/closeOut';
+import { recurring } from './job';
 
-export const doorJobs: Job[] = [];
+export const doorJobs = [recurring('close-out', 30, closeOutEndedSessions)];

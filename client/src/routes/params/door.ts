@@ -1,4 +1,6 @@
 export type DoorParams = {
   Roster: { sessionId: string };
   Scan: { sessionId: string };
+  WalkIn: { sessionId: string };
+  MessageAttendees: { sessionId: string };
 };

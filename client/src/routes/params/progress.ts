@@ -1,3 +1,6 @@
+import type { ProgressEntry } from '@eightcount/contract/schemas/progress';
+
 export type ProgressParams = {
   Progress: undefined;
+  ProgressNote: { entry?: ProgressEntry };
 };

@@ -40,7 +40,8 @@ export function checkIn(
     const ticket = await requireTicketFor(tx, session, request);
 
     const now = tx.clock.now();
-    const mistiming = 'qrToken' in request ? whyScanningIsClosed(session, now) : whyListIsClosed(session, role, now);
+    const mistiming =
+      'qrToken' in request ? whyScanningIsClosed(session, role, now) : whyListIsClosed(session, role, now);
     const refused = whyTicketIsRefused(ticket.status) ?? mistiming;
     if (refused) throw new Refusal(refused, describeHolder(ticket, session));
 

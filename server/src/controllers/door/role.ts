@@ -1,4 +1,4 @@
-import type { DoorRole } from '@eightcount/contract/schemas/door';
+import type { DoorRole } from '@eightcount/contract/rules/checkIn';
 import type { Context } from '../../core/context';
 import { Refusal } from '../../core/refusal';
 import { getDoorRights } from '../../queries/door/staff';

@@ -1,3 +1,4 @@
+import { whyListIsClosed, whyScanningIsClosed } from '@eightcount/contract/rules/checkIn';
 import type { Roster } from '@eightcount/contract/schemas/door';
 import type { Context } from '../../core/context';
 import { orNotFound } from '../../core/refusal';
@@ -10,10 +11,14 @@ import { doorRoleOf } from './role';
 export async function getRoster(context: Context, staffId: string, sessionId: string): Promise<Roster> {
   const session = orNotFound(await findSessionDetails(context.db, sessionId));
   const rows = await listRosterRows(context.db, sessionId);
+  const role = await doorRoleOf(context, staffId, session.studioId);
+  const now = context.clock.now();
 
   return {
     session: presentSession(context, session),
-    role: await doorRoleOf(context, staffId, session.studioId),
+    isOwner: role === 'owner',
+    canScan: session.status !== 'cancelled' && whyScanningIsClosed(session, role, now) === null,
+    whyListIsClosed: whyListIsClosed(session, role, now),
     items: rows.map((row) => presentRosterEntry(context, row)),
     nextCursor: null,
   };

@@ -1,13 +1,6 @@
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../core/database';
-
-/** For a query that has `bookings` and their `sessions` in it. */
-export const isFirstVisit = sql<boolean>`not exists (
-  select from bookings as visit
-  join sessions as visited on visited.id = visit.session_id
-  where visit.user_id = bookings.user_id and visit.status = 'attended'
-    and visited.studio_id = sessions.studio_id and visited.starts_at < sessions.starts_at
-)`;
+import { isNewcomer } from './newcomers';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely derives the row's type from this.
 function selectRosterRows(db: Database) {
@@ -27,7 +20,7 @@ function selectRosterRows(db: Database) {
       'sessions.startsAt',
       'users.displayName',
       'users.avatarKey',
-      isFirstVisit.as('isFirstTimer'),
+      isNewcomer(sql.ref('sessions.studioId'), sql.ref('sessions.startsAt')).as('isFirstTimer'),
     ]);
 }
 
@@ -37,8 +30,7 @@ export function listRosterRows(db: Database, sessionId: string): Promise<RosterR
   return selectRosterRows(db)
     .where('bookings.sessionId', '=', sessionId)
     .where('bookings.status', '<>', sql.lit('cancelled'))
-    .orderBy('bookings.createdAt')
-    .orderBy('bookings.id')
+    .orderBy('bookings.serialNumber')
     .execute();
 }
 

@@ -1,0 +1,41 @@
+import type { Roster } from '@eightcount/contract/schemas/door';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Meter } from '../../components/charts/Meter';
+import { Card } from '../../components/layout/Card';
+import { SessionBadges } from '../../components/sessions/SessionBadges';
+import { Text } from '../../components/text/Text';
+import { useFormat } from '../../core/format';
+import { localStartOf } from '../../core/wallClock';
+import { ticketsIn } from './rosterLines';
+
+/** Which session this is, and how many of its dancers have come. */
+export function DoorSummary({ roster: { session, items } }: { roster: Roster }): ReactNode {
+  const { t } = useTranslation('door');
+  const format = useFormat();
+  const booked = ticketsIn(items).length;
+  const attended = items.filter((entry) => entry.status === 'attended').length;
+  const facts = [
+    format.dayAndTime(localStartOf(session)),
+    format.ownTime(session),
+    session.roomName,
+    session.teacher?.displayName,
+  ];
+
+  return (
+    <Card>
+      <View>
+        <Text variant="strong" numberOfLines={2}>
+          {session.title}
+        </Text>
+        <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        {booked > 0 && <Text variant="label">{t('roster.checkedIn', { attended, booked })}</Text>}
+        <SessionBadges session={session} />
+      </View>
+      {booked > 0 && <Meter share={attended / booked} tone="done" />}
+    </Card>
+  );
+}

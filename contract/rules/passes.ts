@@ -4,6 +4,11 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const RETURNED_CREDIT_DAYS = 14;
 const EXPIRY_WARNING_DAYS = 7;
 
+/** A membership's period, or how long a pack is valid. A plan has one or the other. */
+export function daysOf(plan: { periodDays?: number | null; validDays?: number | null }): number {
+  return plan.periodDays ?? plan.validDays ?? 0;
+}
+
 export interface PassState {
   status: SubscriptionStatus;
   /** Null means unlimited. */

@@ -36,10 +36,9 @@ export type Plan = z.output<typeof plan>;
 
 export const passName = text(80).min(1);
 export const creditCount = z.int().min(1).max(MAX_CREDITS);
-export const planPrice = cents.min(1);
 export const planDays = z.int().min(1).max(1095);
 
-const planFields = z.object({ name: passName, priceCents: planPrice, credits: creditCount.nullable() });
+export const planFields = z.object({ name: passName, priceCents: cents.min(1), credits: creditCount.nullable() });
 
 export const newPlan = z.discriminatedUnion('kind', [
   planFields.extend({ kind: z.literal('membership'), periodDays: planDays }),

@@ -41,26 +41,3 @@ create table studio_clients (
   primary key (studio_id, user_id)
 );
 create index on studio_clients (studio_id, created_at, user_id);
-
-create function add_clients_who_booked() returns trigger language plpgsql as $$
-begin
-  insert into studio_clients (studio_id, user_id, created_at)
-  select (select studio_id from sessions where id = added.session_id), user_id, min(created_at)
-  from added group by 1, 2
-  on conflict do nothing;
-  return null;
-end $$;
-
-create trigger add_clients after insert on bookings
-referencing new table as added for each statement execute function add_clients_who_booked();
-
-create function add_clients_with_passes() returns trigger language plpgsql as $$
-begin
-  insert into studio_clients (studio_id, user_id, created_at)
-  select studio_id, user_id, min(created_at) from added group by 1, 2
-  on conflict do nothing;
-  return null;
-end $$;
-
-create trigger add_clients after insert on subscriptions
-referencing new table as added for each statement execute function add_clients_with_passes();

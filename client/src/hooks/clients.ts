@@ -43,8 +43,10 @@ export function useAdjustCredits(pass: Pass): Change<CreditAdjustment, Pass> {
   return useChange((body: CreditAdjustment) => clientService.adjustCredits({ params, body }), FOR_A_FORM);
 }
 
-export function useEndPass(): Change<Pass, Pass> {
-  return useChange((pass: Pass) => clientService.endPass({ params: { id: pass.studioId, passId: pass.id } }));
+export function useEndPass(onSuccess: () => void): Change<Pass, Pass> {
+  return useChange((pass: Pass) => clientService.endPass({ params: { id: pass.studioId, passId: pass.id } }), {
+    onSuccess,
+  });
 }
 
 export function useGrantToClient(studioId: string, userId: string): Change<NewClientPass, Pass> {
@@ -60,8 +62,10 @@ export function useWaitingGrants(studioId: string, q: string): PagedData<Waiting
   return usePagedData(clientService.waitingGrants, { params: { id: studioId }, query: { q } }, { keepPrevious: true });
 }
 
-export function useWithdrawGrant(studioId: string): Change<string> {
-  return useChange((grantId: string) => clientService.withdrawGrant({ params: { id: studioId, grantId } }));
+export function useWithdrawGrant(studioId: string, onSuccess: () => void): Change<string> {
+  return useChange((grantId: string) => clientService.withdrawGrant({ params: { id: studioId, grantId } }), {
+    onSuccess,
+  });
 }
 
 /** The newest few. Answering one makes room for the next. */

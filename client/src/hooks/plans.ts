@@ -18,8 +18,10 @@ export function useSavePlan(studioId: string, planId?: string): Change<NewPlan, 
   );
 }
 
-export function useRetirePlan(): Change<Plan> {
-  return useChange((plan: Plan) => planService.retire({ params: { id: plan.studioId, planId: plan.id } }));
+export function useRetirePlan(onSuccess: () => void): Change<Plan> {
+  return useChange((plan: Plan) => planService.retire({ params: { id: plan.studioId, planId: plan.id } }), {
+    onSuccess,
+  });
 }
 
 /** The user's passes at one studio that haven't ended. */

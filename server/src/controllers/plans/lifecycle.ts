@@ -2,6 +2,7 @@ import { expiryWarningTime } from '@eightcount/contract/rules/passes';
 import { orNotFound } from '../../core/refusal';
 import type { NewRow } from '../../core/tables';
 import type { Transaction } from '../../core/transaction';
+import { enrolClient } from '../../queries/clients/enrol';
 import { insertPasses, updatePasses, type SubscriptionRow } from '../../queries/plans/passes';
 import { changeCredits, expiryOf } from './credits';
 
@@ -20,7 +21,9 @@ export function emptyPass(terms: PassTerms, now: Date): NewRow<'subscriptions'> 
 
 /** Gives the new pass's id. */
 export async function issuePass(tx: Transaction, terms: PassTerms): Promise<string> {
-  const [pass] = await insertPasses(tx.db, [emptyPass(terms, tx.clock.now())]);
+  const now = tx.clock.now();
+  await enrolClient(tx.db, { studioId: terms.studioId, userId: terms.userId, createdAt: now }).execute();
+  const [pass] = await insertPasses(tx.db, [emptyPass(terms, now)]);
   const subscriptionId = orNotFound(pass).id;
   await changeCredits(tx, [{ subscriptionId, delta: terms.credits ?? 0, reason: terms.source }]);
   return subscriptionId;

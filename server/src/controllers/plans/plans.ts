@@ -1,3 +1,4 @@
+import { daysOf } from '@eightcount/contract/rules/passes';
 import type { Page } from '@eightcount/contract/schemas/common';
 import { MAX_PLANS, type NewPlan, type Plan } from '@eightcount/contract/schemas/plans';
 import type { Context } from '../../core/context';
@@ -13,7 +14,7 @@ import { hasSameTerms, registerPrice } from './prices';
 
 function requestedTerms(request: NewPlan): PlanTerms {
   const { name, priceCents, credits } = request;
-  return { name, priceCents, credits, days: request.kind === 'membership' ? request.periodDays : request.validDays };
+  return { name, priceCents, credits, days: daysOf(request) };
 }
 
 export async function listPlans({ db }: Context, studioId: string): Promise<Page<Plan>> {

@@ -1,0 +1,72 @@
+import type { BookingStatus } from '@eightcount/contract/schemas/bookings';
+import type { Visit } from '@eightcount/contract/schemas/clients';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { Card } from '../../components/layout/Card';
+import { LoadedScreen } from '../../components/layout/LoadedScreen';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { LinkRow } from '../../components/menus/rows';
+import { Badge, type BadgeTone } from '../../components/text/Badge';
+import { useFormat } from '../../core/format';
+import { localStartOf } from '../../core/wallClock';
+import { useClient, useVisits } from '../../hooks/clients';
+import type { ScreenProps } from '../../routes/params';
+import { ClientSummary } from './ClientSummary';
+
+const TONES: Partial<Record<BookingStatus, BadgeTone>> = {
+  attended: 'done',
+  waitlisted: 'caution',
+  pending_payment: 'caution',
+  cancelled: 'cancelled',
+  no_show: 'accent',
+};
+
+function VisitRow({ visit, onPress }: { visit: Visit; onPress(): void }): ReactNode {
+  const { t } = useTranslation('clients');
+  const format = useFormat();
+  const start = localStartOf(visit);
+
+  return (
+    <Card className="px-4 py-1">
+      <LinkRow
+        label={visit.title}
+        detail={`${format.date(start)}, ${format.time(start)}`}
+        trailing={<Badge tone={TONES[visit.status]} label={t(`visit.${visit.status}`)} />}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
+export function ClientScreen({ navigation, route }: ScreenProps<'Client'>): ReactNode {
+  const { studioId, userId } = route.params;
+  const { t } = useTranslation('clients');
+  const visits = useVisits(studioId, userId);
+  const footer = (
+    <Button
+      icon="gift-outline"
+      label={t('grant.title')}
+      onPress={() => navigation.navigate('GrantToClient', { studioId, userId })}
+    />
+  );
+
+  return (
+    <LoadedScreen title={t('client.title')} from={useClient(studioId, userId)}>
+      {(client) => (
+        <Screen title={t('client.title')} scrolls={false} footer={footer}>
+          <PagedList
+            from={visits}
+            header={<ClientSummary studioId={studioId} client={client} />}
+            groupOf={() => t('client.bookings')}
+            renderItem={(visit) => (
+              <VisitRow visit={visit} onPress={() => navigation.navigate('Roster', { sessionId: visit.sessionId })} />
+            )}
+            empty={{ icon: 'calendar-blank-outline', text: t('client.noBookings') }}
+          />
+        </Screen>
+      )}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { addLocalDays } from '@eightcount/contract/rules/localDates';
+import { daysOf } from '@eightcount/contract/rules/passes';
+import type { NewClientPass } from '@eightcount/contract/schemas/clients';
+import type { Plan } from '@eightcount/contract/schemas/plans';
+import type { ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormDateTime } from '../../components/forms/picked';
+import { FormText } from '../../components/forms/typed';
+import { ChipsField } from '../../components/inputs/ChipsField';
+import { FormCredits, FormKind, USUAL_CREDITS } from '../../components/plans/passFields';
+import { today } from '../../core/wallClock';
+import { useStudioPlans } from '../../hooks/plans';
+
+const USUAL_DAYS = 30;
+const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
+
+export function blankGrant(): NewClientPass {
+  return { kind: 'pack', name: '', credits: USUAL_CREDITS, endsOn: addLocalDays(today(), USUAL_DAYS), reason: '' };
+}
+
+/** What is granted, for either of the forms that say to whom. */
+export function GrantFields({ studioId }: { studioId: string }): ReactNode {
+  const { t } = useTranslation('clients', { keyPrefix: 'grant' });
+  const { control, setValue } = useFormContext<NewClientPass>();
+  const name = useWatch({ control, name: 'name' });
+  const plans = useStudioPlans(studioId).data?.items ?? [];
+
+  function fillInFrom(plan: Plan): void {
+    setValue('kind', plan.kind, AS_IF_TYPED);
+    setValue('name', plan.name, AS_IF_TYPED);
+    setValue('credits', plan.credits, AS_IF_TYPED);
+    setValue('endsOn', addLocalDays(today(), daysOf(plan)), AS_IF_TYPED);
+  }
+
+  return (
+    <>
+      {plans.length > 0 && (
+        <ChipsField
+          label={t('fromPlan')}
+          options={plans.map((plan) => ({ value: plan.id, label: plan.name }))}
+          value={plans.find((plan) => plan.name === name)?.id}
+          onChange={(id) => plans.filter((plan) => plan.id === id).forEach(fillInFrom)}
+        />
+      )}
+      <FormText control={control} name="name" label={t('name')} />
+      <FormKind control={control} name="kind" hint={t('kindHint')} />
+      <FormCredits control={control} name="credits" />
+      <FormDateTime control={control} name="endsOn" label={t('endsOn')} mode="date" minDate={today()} />
+      <FormText control={control} name="reason" label={t('reason')} hint={t('reasonHint')} />
+    </>
+  );
+}

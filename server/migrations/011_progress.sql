@@ -18,7 +18,7 @@ create table attendance_changes (
   id uuid primary key default gen_random_uuid(),
   booking_id uuid not null references bookings,
   status text not null check (status in ('confirmed', 'attended', 'no_show')),
-  -- Null for the close-out, which no person does.
+  -- Null for what happens by itself, such as the close-out.
   staff_id uuid references users,
   created_at timestamptz not null
 );

@@ -1,5 +1,7 @@
+import { whyListIsClosed } from '@eightcount/contract/rules/checkIn';
 import type { Attendance, RosterEntry } from '@eightcount/contract/schemas/door';
 import type { Transaction } from '../../core/transaction';
+import { listActiveBookings } from '../../queries/bookings/bookings';
 import { applyAttendance } from '../../queries/door/attendance';
 import type { RosterRow } from '../../queries/door/roster';
 import { deleteClassEntries, insertEntryOnce } from '../../queries/progress/entries';
@@ -47,4 +49,14 @@ export async function markAbsent(
   await setAttendance(tx, [ticket], status, staffId);
   await deleteClassEntries(tx.db, session.id, ticket.userId);
   return presentRosterEntry(tx, { ...ticket, status, checkedInAt: null });
+}
+
+/** For a session with a new start. If that shuts its door again, those who came early get their unused tickets back. */
+export async function takeBackEarlyCheckIns(tx: Transaction, moved: SessionDetails): Promise<void> {
+  if (whyListIsClosed(moved, 'owner', tx.clock.now()) === null) return;
+
+  const attended = (await listActiveBookings(tx.db, [moved.id])).filter((booking) => booking.status === 'attended');
+  if (attended.length === 0) return;
+  await setAttendance(tx, attended, 'confirmed', null);
+  await deleteClassEntries(tx.db, moved.id);
 }

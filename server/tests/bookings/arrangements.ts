@@ -1,4 +1,3 @@
-import { sessionRoutes } from '@eightcount/contract/routes/sessions';
 import { bookByCard, holdSpot, joinWaitlist } from '@eightcount/dev/tests/builders/bookings';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { aSession, aStudio } from '@eightcount/dev/tests/builders/studios';
@@ -29,9 +28,6 @@ export async function someoneWaiting(session, person?) {
   person ??= await aPerson();
   return [person, await joinWaitlist(person, session)];
 }
-
-export const cancelSession = (studio, session, body = {}) =>
-  studio.owner.call(sessionRoutes.cancel, { params: { id: session.id }, body });
 
 export const setClockBefore = (session, duration) => server.clock.set(sub(session.startsAt, duration));
 

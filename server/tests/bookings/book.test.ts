@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { bookingRoutes } from '@eightcount/contract/routes/bookings';
 import { bookByCard, bookFree, cancelBooking, holdSpot, spotsLeftIn } from '@eightcount/dev/tests/builders/bookings';
 import { aPerson, somePeople } from '@eightcount/dev/tests/builders/people';
-import { aSession, aStudio, aWeeklyClass } from '@eightcount/dev/tests/builders/studios';
+import { aSession, aStudio, aWeeklyClass, cancelSession } from '@eightcount/dev/tests/builders/studios';
 import { expect, test } from 'vitest';
 import { server } from '../support/server';
-import { aFullSession, aSessionAndDancer, cancelSession } from './arrangements';
+import { aFullSession, aSessionAndDancer } from './arrangements';
 
 const listOf = (dancer, query = {}) => dancer.call(bookingRoutes.list, { query });
 

@@ -1,5 +1,4 @@
 import { bookingRoutes } from '@eightcount/contract/routes/bookings';
-import { sessionRoutes } from '@eightcount/contract/routes/sessions';
 import { studioRoutes } from '@eightcount/contract/routes/studios';
 import {
   bookByCard,
@@ -11,10 +10,10 @@ import {
 import { checkIn } from '@eightcount/dev/tests/builders/door';
 import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
 import { aDancerWithPack, creditsLeft } from '@eightcount/dev/tests/builders/plans';
-import { aSession, aStudio } from '@eightcount/dev/tests/builders/studios';
+import { aSession, aStudio, cancelSession, editSession } from '@eightcount/dev/tests/builders/studios';
 import { describe, expect, test } from 'vitest';
 import { server } from '../support/server';
-import { aFullSession, aHold, cancelSession, refundsPaid, setClockBefore, someoneWaiting } from './arrangements';
+import { aFullSession, aHold, refundsPaid, setClockBefore, someoneWaiting } from './arrangements';
 
 async function aCreditTicket(options) {
   const studio = await aStudio({ cancelWindowHours: 12 });
@@ -111,7 +110,7 @@ describe('by the dancer', () => {
 
   test('refunds the price that was paid, not today’s', async () => {
     const { studio, session, dancer, ticket } = await aFullSession({ priceCents: 1500 });
-    await studio.owner.call(sessionRoutes.update, { params: { id: session.id }, body: { priceCents: 2500 } });
+    await editSession(studio, session, { priceCents: 2500 });
 
     await cancelBooking(dancer, ticket);
 

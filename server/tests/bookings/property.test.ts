@@ -10,11 +10,11 @@ import {
 } from '@eightcount/dev/tests/builders/bookings';
 import { somePeople } from '@eightcount/dev/tests/builders/people';
 import { aPlan, buyPlan } from '@eightcount/dev/tests/builders/plans';
-import { aSession, aStudio } from '@eightcount/dev/tests/builders/studios';
+import { aSession, aStudio, cancelSession } from '@eightcount/dev/tests/builders/studios';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { server } from '../support/server';
-import { cancelSession, letPass } from './arrangements';
+import { letPass } from './arrangements';
 import { brokenPromises, ourBooks, providersBooks } from './invariants';
 
 const DANCERS = 5;

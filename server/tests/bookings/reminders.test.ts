@@ -1,7 +1,6 @@
-import { sessionRoutes } from '@eightcount/contract/routes/sessions';
 import { cancelBooking } from '@eightcount/dev/tests/builders/bookings';
 import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
-import { wallClockIn } from '@eightcount/dev/tests/builders/studios';
+import { wallClockIn, editSession } from '@eightcount/dev/tests/builders/studios';
 import { expect, test } from 'vitest';
 import { server } from '../support/server';
 import { aFullSession, setClockBefore, someoneWaiting } from './arrangements';
@@ -44,10 +43,7 @@ test('a class that is put off after its reminder earns another', async () => {
   const { studio, session, dancer } = await aFullSession({ startsInHours: 24 });
   await remindersBefore(session, { hours: 2 }, dancer);
 
-  const moved = await studio.owner.call(sessionRoutes.update, {
-    params: { id: session.id },
-    body: { localStart: wallClockIn(48, studio.timezone) },
-  });
+  const moved = await editSession(studio, session, { localStart: wallClockIn(48, studio.timezone) });
 
   expect(await remindersBefore(moved, { hours: 2 }, dancer)).toHaveLength(2);
 });

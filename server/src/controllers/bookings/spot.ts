@@ -45,7 +45,7 @@ export function addBooking(
   session: SessionDetails,
   fields: WayToPay & Pick<NewRow<'bookings'>, 'userId' | 'videoId' | 'waitlistedAt'>,
 ): Promise<BookingRow> {
-  return insertBooking(tx.db, {
+  return insertBooking(tx.db, session.studioId, {
     sessionId: session.id,
     priceCents: session.priceCents,
     cancelWindowHours: session.cancelWindowHours,

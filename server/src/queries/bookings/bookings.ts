@@ -2,13 +2,20 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 import type { NewRow, Row, RowChanges } from '../../core/tables';
 import { anyOf } from '../anyOf';
+import { enrolClient } from '../clients/enrol';
 
 export type BookingRow = Row<'bookings'>;
 
-export function insertBooking(db: Database, { videoId, ...booking }: NewRow<'bookings'>): Promise<BookingRow> {
+/** Also makes the dancer one of the studio's clients. */
+export function insertBooking(
+  db: Database,
+  studioId: string,
+  { videoId, ...booking }: NewRow<'bookings'>,
+): Promise<BookingRow> {
   // A video that is gone shouldn't cost the dancer their spot.
   const knownVideoId = videoId ? db.selectFrom('videos').select('id').where('id', '=', videoId) : null;
   return db
+    .with('enrolled', () => enrolClient(db, { studioId, userId: booking.userId, createdAt: booking.createdAt }))
     .insertInto('bookings')
     .values({ ...booking, videoId: knownVideoId })
     .returningAll()

@@ -1,3 +1,144 @@
-import type { Scene } from '../scene';
+import { linkPath } from '@eightcount/contract/links';
+import { sessionRoutes } from '@eightcount/contract/routes/sessions';
+import { studioRoutes } from '@eightcount/contract/routes/studios';
+import { addLocalWeeks } from '@eightcount/contract/rules/schedule';
+import { today } from '@eightcount/client/src/core/wallClock';
+import type { Demo } from '../../demo/seed';
+import type { Hands, Scene } from '../scene';
 
-export const studioScenes: Scene[] = [];
+const dashboard = ({ studio }: Demo): string => linkPath('Dashboard', studio.id);
+
+async function scrollDown({ page }: Hands): Promise<void> {
+  await page.mouse.move(8, 300);
+  await page.mouse.wheel(0, 2000);
+}
+
+export const studioScenes: Scene[] = [
+  {
+    name: 'new-studio',
+    as: 'dancer',
+    async play(hands) {
+      const { tap, type, shoot } = hands;
+      await tap('Me', 'Open a studio');
+      await type('Studio name', 'Spreewerk Dance');
+      await type('Address', 'Mühlenstraße 5, Berlin');
+      await shoot('studios-new');
+      await tap('City');
+      await type('City or postcode', 'Berlin');
+      await tap('Berlin', 'Place the pin');
+      await shoot('studios-pin');
+      await tap('Use this place');
+      await scrollDown(hands);
+      await shoot('studios-new-proposed');
+      await tap('Currency');
+      await type('Name or code', 'dollar');
+      await shoot('studios-currency');
+    },
+  },
+  {
+    name: 'dashboard',
+    as: 'owner',
+    link: dashboard,
+    async play(hands) {
+      const { tap, shoot } = hands;
+      await shoot('studios-dashboard');
+      await scrollDown(hands);
+      await shoot('studios-dashboard-menu');
+      await tap('Studio details');
+      await shoot('studios-details');
+      await tap('Back', 'Rooms');
+      await shoot('studios-rooms');
+      await tap('Add a room');
+      await shoot('studios-room');
+    },
+  },
+  {
+    name: 'teachers',
+    as: 'owner',
+    link: dashboard,
+    async play({ tap, type, shoot, demo }) {
+      await tap('Teachers', 'Invite a teacher');
+      await type('E-mail address', 'ana@eightcount.example');
+      await shoot('studios-invite');
+      await tap('Send invitation');
+      await shoot('studios-teachers');
+      await tap(
+        demo.sessions.find(({ teacherId }) => teacherId === demo.logins.teacher.id)?.teacher?.displayName ?? '',
+      );
+      await shoot('studios-teacher');
+    },
+  },
+  {
+    name: 'schedule',
+    as: 'owner',
+    link: dashboard,
+    async play(hands) {
+      const { tap, shoot, page } = hands;
+      await tap('Schedule');
+      await shoot('studios-schedule');
+      await tap('Next week');
+      await shoot('studios-schedule-next');
+      await page.locator('[aria-expanded]').nth(1).click();
+      await shoot('studios-schedule-day');
+      await tap('New session');
+      await shoot('studios-session-new');
+      await tap('Repeats weekly');
+      await scrollDown(hands);
+      await shoot('studios-session-new-end');
+    },
+  },
+  {
+    name: 'manage-session',
+    as: 'owner',
+    link: dashboard,
+    async play({ tap, shoot, demo }) {
+      await tap('Schedule', 'Next week', demo.sessions.find(({ repeatRuleId }) => repeatRuleId)?.title ?? '');
+      await shoot('studios-manage');
+      await tap('Edit details');
+      await shoot('studios-edit-details');
+      await tap('Back', 'Move');
+      await shoot('studios-edit-time');
+      await tap('Back', 'Change teacher');
+      await shoot('studios-edit-teacher');
+      await tap('Back', 'Repeats weekly');
+      await shoot('studios-series-end');
+      await tap('Back', 'Cancel session', 'This and the following dates');
+      await shoot('studios-cancel');
+    },
+  },
+  {
+    name: 'closures',
+    as: 'owner',
+    link: dashboard,
+    async play({ tap, shoot, demo }) {
+      const body = { firstDay: addLocalWeeks(today(), 12), lastDay: addLocalWeeks(today(), 13) };
+      await demo.logins.owner.call(sessionRoutes.close, { params: { id: demo.studio.id }, body });
+      await tap('Schedule', 'Closures');
+      await shoot('studios-closures');
+      await tap('New closure');
+      await shoot('studios-closure-new');
+    },
+  },
+  {
+    name: 'become-teacher',
+    as: 'moderator',
+    async link({ logins, studio }) {
+      await logins.owner.call(studioRoutes.invite, {
+        params: { id: studio.id },
+        body: { email: logins.moderator.email },
+      });
+      return linkPath('Teaching');
+    },
+    play: ({ shoot }) => shoot('studios-become-teacher'),
+  },
+  {
+    name: 'teaching',
+    as: 'teacher',
+    link: () => linkPath('Teaching'),
+    async play({ tap, shoot }) {
+      await shoot('studios-teaching');
+      await tap('My studios');
+      await shoot('studios-teaching-studios');
+    },
+  },
+];

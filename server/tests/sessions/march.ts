@@ -14,4 +14,4 @@ export async function passTimeUntil(day: string) {
 export const localStarts = (sessions) =>
   sessions.map(({ startsAt, timezone }) => toWallClock(new Date(startsAt), timezone));
 
-export const stillOn = (sessions) => sessions.filter(({ status }) => status === 'scheduled');
+export const stillOn = (sessions) => sessions.filter(({ status }) => status !== 'cancelled');

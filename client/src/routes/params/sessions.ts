@@ -1,4 +1,12 @@
+import type { NewSession } from '@eightcount/contract/schemas/sessions';
+
 export type SessionParams = {
-  Schedule: { studioId: string };
+  Schedule: { studioId: string; monday?: string };
+  NewSession: { studioId: string; draft?: Partial<NewSession> };
   ManageSession: { sessionId: string };
+  EditSession: { sessionId: string; part: 'details' | 'time' | 'teacher' };
+  SeriesEnd: { sessionId: string };
+  CancelSession: { sessionId: string };
+  Closures: { studioId: string };
+  NewClosure: { studioId: string };
 };

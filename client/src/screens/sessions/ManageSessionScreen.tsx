@@ -1,0 +1,127 @@
+import type { Session } from '@eightcount/contract/schemas/sessions';
+import { useNavigation } from '@react-navigation/native';
+import { addMinutes } from 'date-fns';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { Loaded } from '../../components/feedback/Loaded';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { MenuGroup } from '../../components/menus/MenuGroup';
+import { LinkRow } from '../../components/menus/rows';
+import { SessionCard } from '../../components/sessions/SessionCard';
+import { useFormat } from '../../core/format';
+import { useNow } from '../../core/timers';
+import { useSeriesEnd, useSession } from '../../hooks/sessions';
+import type { ScreenProps } from '../../routes/params';
+import { Fullness } from './Fullness';
+import { fieldsOf } from './sessionForm';
+
+function SeriesRow({ sessionId }: { sessionId: string }): ReactNode {
+  const { t } = useTranslation('sessions');
+  const format = useFormat();
+  const { navigate } = useNavigation();
+  const end = useSeriesEnd(sessionId).data;
+  const detail = end?.repeatsUntil ? t('series.until', { date: format.date(end.repeatsUntil) }) : t('series.endless');
+
+  return (
+    <LinkRow
+      icon="repeat"
+      label={t('series.repeats')}
+      detail={end && detail}
+      onPress={() => navigate('SeriesEnd', { sessionId })}
+    />
+  );
+}
+
+function SessionMenu({ session }: { session: Session }): ReactNode {
+  const { t } = useTranslation('sessions');
+  const { navigate } = useNavigation();
+  const { id: sessionId, studioId } = session;
+  const isWeekly = session.repeatRuleId !== null;
+  const isOver = addMinutes(session.startsAt, session.durationMin) <= useNow(60_000);
+  const isEditable = session.status === 'scheduled' && !isOver;
+  const draft = { ...fieldsOf(session), repeatsWeekly: isWeekly };
+
+  return (
+    <>
+      <MenuGroup>
+        {isEditable && (
+          <LinkRow
+            icon="pencil-outline"
+            label={t('edit.details')}
+            detail={t('manage.detailsHint')}
+            onPress={() => navigate('EditSession', { sessionId, part: 'details' })}
+          />
+        )}
+        {isEditable && (
+          <LinkRow
+            icon="calendar-clock-outline"
+            label={t('edit.time')}
+            detail={t('manage.timeHint')}
+            onPress={() => navigate('EditSession', { sessionId, part: 'time' })}
+          />
+        )}
+        {isEditable && (
+          <LinkRow
+            icon="account-switch-outline"
+            label={t('edit.teacher')}
+            detail={t('manage.teacherHint')}
+            onPress={() => navigate('EditSession', { sessionId, part: 'teacher' })}
+          />
+        )}
+        {isWeekly && <SeriesRow sessionId={sessionId} />}
+      </MenuGroup>
+      <MenuGroup>
+        <LinkRow
+          icon="content-copy"
+          label={t('manage.duplicate')}
+          onPress={() => navigate('NewSession', { studioId, draft })}
+        />
+        <LinkRow icon="eye-outline" label={t('manage.view')} onPress={() => navigate('Session', { sessionId })} />
+        {(isEditable || (isWeekly && !isOver)) && (
+          <LinkRow
+            isDestructive
+            icon="calendar-remove-outline"
+            label={t(isEditable ? 'cancel.title' : 'cancel.rest')}
+            onPress={() => navigate('CancelSession', { sessionId })}
+          />
+        )}
+      </MenuGroup>
+    </>
+  );
+}
+
+export function ManageSessionScreen({ navigation, route }: ScreenProps<'ManageSession'>): ReactNode {
+  const { t } = useTranslation('sessions');
+  const { sessionId } = route.params;
+  const sessionData = useSession(sessionId);
+
+  return (
+    <Screen
+      title={t('manage.title')}
+      onRefresh={sessionData.refetch}
+      footer={
+        <Button
+          icon="clipboard-list-outline"
+          label={t('manage.roster')}
+          onPress={() => navigation.navigate('Roster', { sessionId })}
+        />
+      }
+    >
+      <Loaded from={sessionData}>
+        {(session) => (
+          <>
+            <SessionCard
+              session={session}
+              placeNote={session.roomName ?? undefined}
+              footer={<Fullness session={session} />}
+            />
+            {!session.isPublic && <Notice text={t('manage.unlisted')} />}
+            <SessionMenu session={session} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -2,6 +2,7 @@ import type { Routes } from '../route';
 import { pageOf } from '../schemas/common';
 import {
   calendarDay,
+  calendarEntry,
   monthQuery,
   nearbySession,
   nearbySessionsQuery,
@@ -9,6 +10,7 @@ import {
   nearbyStudiosQuery,
   searchQuery,
   searchResult,
+  weekQuery,
 } from '../schemas/discover';
 
 export const discoverRoutes = {
@@ -35,6 +37,14 @@ export const discoverRoutes = {
     access: 'signedIn',
     query: monthQuery,
     reply: pageOf(calendarDay),
+  },
+  week: {
+    method: 'GET',
+    path: '/calendar/week',
+    summary: "A city's upcoming public sessions in one week, in brief",
+    access: 'signedIn',
+    query: weekQuery,
+    reply: pageOf(calendarEntry),
   },
   search: {
     method: 'GET',

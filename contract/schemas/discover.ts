@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cents, id, latitude, localDate, longitude, pageQuery, queryNumber, text } from './common';
+import { cents, id, latitude, localDate, localDateTime, longitude, pageQuery, queryNumber, text } from './common';
 import { profileSummary } from './profiles';
 import { level, session, sessionKind } from './sessions';
 import { studioSummary } from './studios';
@@ -25,9 +25,9 @@ const sessionFilters = z
   .object({
     styleIds: commaSeparatedStyleIds,
     levels: commaSeparatedLevels,
-    /** The first and the last day, on each studio's own clock. */
-    from: localDate,
-    to: localDate,
+    /** The first and the last day or minute to start in, on each studio's own clock. */
+    from: localDate.or(localDateTime),
+    to: localDate.or(localDateTime),
     maxPriceCents: queryNumber(cents),
   })
   .partial();
@@ -57,6 +57,22 @@ export type MonthQuery = z.output<typeof monthQuery>;
 
 export const calendarDay = z.object({ date: z.string(), counts: z.record(sessionKind, z.int()) });
 export type CalendarDay = z.output<typeof calendarDay>;
+
+export const weekQuery = cityQuery.extend({ monday: localDate });
+export type WeekQuery = z.output<typeof weekQuery>;
+
+/** All that a week's grid shows of a session. */
+export const calendarEntry = session.pick({
+  id: true,
+  title: true,
+  kind: true,
+  startsAt: true,
+  utcOffsetMin: true,
+  durationMin: true,
+  status: true,
+  isMoved: true,
+});
+export type CalendarEntry = z.output<typeof calendarEntry>;
 
 export const searchQuery = centre.partial().extend({ q: text(100).min(1) });
 export type SearchQuery = z.output<typeof searchQuery>;

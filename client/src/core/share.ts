@@ -1,6 +1,6 @@
 import { linkUrl } from '@eightcount/contract/links';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
+import { usePorts } from '../providers/ports';
 import { showFailure } from './toast';
 
 export interface SharedLink {
@@ -10,12 +10,12 @@ export interface SharedLink {
   title: string;
 }
 
-/** Opens the system's share sheet with a link to a screen. */
+/** Opens the phone's share sheet with a link to a screen. */
 export function useShareLink(): (link: SharedLink) => void {
   const { t } = useTranslation('discover');
+  const { documents } = usePorts();
 
   return ({ screen, id, title }) => {
-    // Android shares only the message, so the link stands in it.
-    Share.share({ title, message: t('shareMessage', { title, link: linkUrl(screen, id) }) }).catch(showFailure);
+    documents.shareText(t('shareMessage', { title, link: linkUrl(screen, id) })).catch(showFailure);
   };
 }

@@ -9,7 +9,14 @@ import { MenuGroup } from '../../components/menus/MenuGroup';
 import { LinkRow } from '../../components/menus/rows';
 import { usePlaceSuggestions } from '../../hooks/places';
 
-export function PlaceSheet({ onPick, onClose }: { onPick(place: Place): void; onClose(): void }): ReactNode {
+interface Props {
+  onPick(place: Place): void;
+  /** Offers the phone's position too. */
+  onUsePosition?: () => void;
+  onClose(): void;
+}
+
+export function PlaceSheet({ onPick, onUsePosition, onClose }: Props): ReactNode {
   const { t } = useTranslation('places');
   const [typed, setTyped] = useState('');
   const suggestions = usePlaceSuggestions(typed);
@@ -17,6 +24,11 @@ export function PlaceSheet({ onPick, onClose }: { onPick(place: Place): void; on
   function pick(place: Place): void {
     onClose();
     onPick(place);
+  }
+
+  function pickPosition(): void {
+    onClose();
+    onUsePosition?.();
   }
 
   function renderPlaces({ items }: { items: Place[] }): ReactNode {
@@ -40,7 +52,11 @@ export function PlaceSheet({ onPick, onClose }: { onPick(place: Place): void; on
     <Sheet title={t('title')} onClose={onClose} isTall>
       <SearchBox label={t('search')} value={typed} onChangeText={setTyped} autoFocus />
       {typed.trim() === '' ? (
-        <EmptyState icon="map-marker-outline" text={t('prompt')} />
+        <EmptyState
+          icon="map-marker-outline"
+          text={t('prompt')}
+          action={onUsePosition && { icon: 'crosshairs-gps', label: t('usePosition'), onPress: pickPosition }}
+        />
       ) : (
         <Loaded from={suggestions}>{renderPlaces}</Loaded>
       )}

@@ -1,11 +1,18 @@
 import { addLocalDays } from '@eightcount/contract/rules/localDates';
 import type { AreaQuery } from '@eightcount/contract/schemas/discover';
+import { addMinutes } from 'date-fns';
 import type { Context } from '../../core/context';
 import { fromWallClock } from '../../core/time';
 import { listTimezonesWithin, type Area } from '../../queries/discover/area';
 
 const FIRST_DAY = '2000-01-01';
 const LAST_DAY = '2099-12-31';
+
+function endOf(dayOrMinute: string, timezone: string): Date {
+  return dayOrMinute.includes('T')
+    ? addMinutes(fromWallClock(dayOrMinute, timezone), 1)
+    : fromWallClock(addLocalDays(dayOrMinute, 1), timezone);
+}
 
 /** Turns the wanted days into moments. A circle may cross into another time zone, where the days begin at other ones. */
 export async function areaOf({ db, clock }: Context, viewerId: string, query: AreaQuery): Promise<Area> {
@@ -14,7 +21,7 @@ export async function areaOf({ db, clock }: Context, viewerId: string, query: Ar
   const periods = timezones.map((timezone) => ({
     timezone,
     start: fromWallClock(from, timezone),
-    end: fromWallClock(addLocalDays(to, 1), timezone),
+    end: endOf(to, timezone),
   }));
   return { ...area, viewerId, now: clock.now(), periods };
 }

@@ -1,11 +1,17 @@
 import { addLocalDays } from '@eightcount/contract/rules/localDates';
 import { daysOfMonth } from '@eightcount/contract/rules/months';
 import type { Page } from '@eightcount/contract/schemas/common';
-import { CITY_RADIUS_KM, type CalendarDay, type MonthQuery } from '@eightcount/contract/schemas/discover';
+import {
+  CITY_RADIUS_KM,
+  type CalendarDay,
+  type CalendarEntry,
+  type MonthQuery,
+  type WeekQuery,
+} from '@eightcount/contract/schemas/discover';
 import type { Context } from '../../core/context';
 import { wholeList } from '../../core/paging';
-import { fromWallClock } from '../../core/time';
-import { countSessionsByDay } from '../../queries/discover/calendar';
+import { fromWallClock, utcOffsetMin } from '../../core/time';
+import { countSessionsByDay, listEntriesIn } from '../../queries/discover/calendar';
 import { areaOf } from './area';
 
 export async function countMonth(
@@ -28,4 +34,22 @@ export async function countMonth(
     }
   }
   return wholeList(dates.flatMap((date) => days.get(date) ?? []));
+}
+
+export async function listWeek(
+  context: Context,
+  viewerId: string,
+  { monday, ...city }: WeekQuery,
+): Promise<Page<CalendarEntry>> {
+  const week = { from: monday, to: addLocalDays(monday, 6) };
+  const area = await areaOf(context, viewerId, { ...city, ...week, radiusKm: CITY_RADIUS_KM });
+  const rows = await listEntriesIn(context.db, area);
+
+  return wholeList(
+    rows.map(({ timezone, startsAt, ...entry }) => ({
+      ...entry,
+      startsAt: startsAt.toISOString(),
+      utcOffsetMin: utcOffsetMin(timezone, startsAt),
+    })),
+  );
 }

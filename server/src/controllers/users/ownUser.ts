@@ -5,6 +5,7 @@ import { requireKnownTimezone } from '../../core/time';
 import { inTransaction, type Transaction } from '../../core/transaction';
 import { getUser, lockUser, updateUser, type UserRow } from '../../queries/users/users';
 import { requireMayPost } from '../community/posting';
+import { indexTeacher } from '../discover/searchIndex';
 import { storePicture } from '../media/pictures';
 import { queueFileRemoval } from '../media/removal';
 import { presentUser } from './present';
@@ -32,7 +33,9 @@ export async function updateOwnUser(context: Context, userId: string, changes: U
     if (displayName !== user.displayName || bio !== user.bio) await requireMayPost(tx, userId);
 
     const termsAcceptedAt = user.termsAcceptedAt ?? (acceptsTerms ? tx.clock.now() : null);
-    return presentUser(tx, await updateUser(tx.db, userId, { ...fields, termsAcceptedAt }));
+    const updated = await updateUser(tx.db, userId, { ...fields, termsAcceptedAt });
+    if (fields.displayName || fields.roles) await indexTeacher(tx, updated);
+    return presentUser(tx, updated);
   });
 }
 
@@ -49,5 +52,5 @@ export async function setOwnPicture(context: Context, userId: string, picture: B
 
 export async function addRole(tx: Transaction, userId: string, role: Role): Promise<void> {
   const { roles } = await lockLivingUser(tx, userId);
-  if (!roles.includes(role)) await updateUser(tx.db, userId, { roles: [...roles, role] });
+  if (!roles.includes(role)) await indexTeacher(tx, await updateUser(tx.db, userId, { roles: [...roles, role] }));
 }

@@ -21,9 +21,14 @@ export interface Area extends Omit<AreaQuery, 'from' | 'to'> {
   periods: Period[];
 }
 
-/** For a query on `studios`. */
+const EARTH_DIAMETER_KM = 12_742;
+
+/** For a query on `studios`: the great-circle distance in kilometres, by the haversine formula. */
 export function distanceFrom({ lat, lng }: Point): RawBuilder<number> {
-  return sql<number>`distance_km(${lat}, ${lng}, studios.lat, studios.lng)`;
+  return sql<number>`${sql.lit(EARTH_DIAMETER_KM)} * asin(least(1, sqrt(
+    sin(radians(studios.lat - ${lat}) / 2) ^ 2
+    + cos(radians(${lat})) * cos(radians(studios.lat)) * sin(radians(studios.lng - ${lng}) / 2) ^ 2
+  )))`;
 }
 
 /** For a query on `studios`. The index narrows by latitude alone, which knows no date line. */

@@ -1,0 +1,75 @@
+import { addLocalDays, mondayOf } from '@eightcount/contract/rules/localDates';
+import { addLocalMonths, daysOfMonth, monthOf } from '@eightcount/contract/rules/months';
+import type { CalendarDay } from '@eightcount/contract/schemas/discover';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Card } from '../../components/layout/Card';
+import { Text } from '../../components/text/Text';
+import { useFormat } from '../../core/format';
+import { today } from '../../core/wallClock';
+import { KindLegend, MonthDay } from './MonthDay';
+
+interface Props {
+  busyDays: CalendarDay[];
+  chosenDay: string;
+  onChoose(day: string): void;
+}
+
+const weekFrom = (monday: string): string[] => Array.from({ length: 7 }, (_, index) => addLocalDays(monday, index));
+
+function MonthSwitcher({ chosenDay, onChoose }: Omit<Props, 'busyDays'>): ReactNode {
+  const { t } = useTranslation('discover');
+  const format = useFormat();
+  const isThisMonth = monthOf(chosenDay) === monthOf(today());
+  const turn = (months: number): void => onChoose(`${addLocalMonths(monthOf(chosenDay), months)}-01`);
+
+  return (
+    <View className="flex-row items-center pl-3">
+      <Text variant="strong" role="heading" aria-live="polite" className="flex-1">
+        {format.dateAs(chosenDay, { month: 'long', year: 'numeric' })}
+      </Text>
+      {!isThisMonth && <Button kind="link" label={t('days.today')} onPress={() => onChoose(today())} />}
+      <IconButton
+        icon="chevron-left"
+        label={t('calendar.previousMonth')}
+        isDisabled={isThisMonth}
+        onPress={() => turn(-1)}
+      />
+      <IconButton icon="chevron-right" label={t('calendar.nextMonth')} onPress={() => turn(1)} />
+    </View>
+  );
+}
+
+export function MonthGrid({ busyDays, chosenDay, onChoose }: Props): ReactNode {
+  const format = useFormat();
+  const days = daysOfMonth(monthOf(chosenDay));
+  const mondays = [...new Set(days.map(mondayOf))];
+
+  function renderDay(day: string): ReactNode {
+    if (!days.includes(day)) return <View key={day} className="flex-1" />;
+    const counts = busyDays.find(({ date }) => date === day)?.counts;
+    return <MonthDay key={day} day={day} counts={counts} isChosen={day === chosenDay} onPress={() => onChoose(day)} />;
+  }
+
+  return (
+    <Card className="px-1 pb-3">
+      <MonthSwitcher chosenDay={chosenDay} onChoose={onChoose} />
+      <View aria-hidden className="flex-row pb-1">
+        {weekFrom(mondayOf(chosenDay)).map((day) => (
+          <Text key={day} variant="caption" maxFontSizeMultiplier={1.2} className="flex-1 text-center">
+            {format.dateAs(day, { weekday: 'short' })}
+          </Text>
+        ))}
+      </View>
+      {mondays.map((monday) => (
+        <View key={monday} className="flex-row">
+          {weekFrom(monday).map(renderDay)}
+        </View>
+      ))}
+      <KindLegend />
+    </Card>
+  );
+}

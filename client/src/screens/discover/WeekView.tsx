@@ -1,0 +1,46 @@
+import { mondayOf } from '@eightcount/contract/rules/localDates';
+import type { CalendarEntry } from '@eightcount/contract/schemas/discover';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { WeekGrid } from '../../components/calendar/WeekGrid';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Loaded } from '../../components/feedback/Loaded';
+import { localStartOf } from '../../core/wallClock';
+import { useWeekEntries } from '../../hooks/discover';
+import type { CalendarViewProps } from './MonthView';
+import { useRefreshOnReturn } from './useRefreshOnReturn';
+
+export function WeekView({ city, day, onDayChange }: CalendarViewProps): ReactNode {
+  const { t } = useTranslation('discover');
+  const { navigate } = useNavigation();
+  const week = useWeekEntries(city, mondayOf(day));
+  const entries = week.data?.items ?? [];
+  useRefreshOnReturn(week.refetch);
+
+  function openCrowd(crowd: CalendarEntry[]): void {
+    const starts = crowd.map(localStartOf);
+    navigate('CalendarSlot', { ...city, from: starts[0], to: starts.at(-1) });
+  }
+
+  return (
+    <View className="flex-1 justify-center">
+      <WeekGrid
+        sessions={entries}
+        monday={mondayOf(day)}
+        utcOffsetMin={entries[0]?.utcOffsetMin}
+        onWeekChange={onDayChange}
+        onSessionPress={({ id }) => navigate('Session', { sessionId: id })}
+        onCrowdPress={openCrowd}
+      />
+      {entries.length === 0 && (
+        <View className="absolute inset-x-12 rounded-2xl border border-line bg-canvas">
+          <Loaded from={week}>
+            {() => <EmptyState icon="calendar-blank-outline" text={t('calendar.emptyWeek')} />}
+          </Loaded>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { FailureNotice } from '../../components/feedback/Notice';
+import { Carousel } from '../../components/layout/Carousel';
+import { Section } from '../../components/layout/Section';
+import { VideoTile } from '../../components/video/VideoTile';
+import { useVideoList } from '../../hooks/videos';
+import type { RootParams } from '../../routes/params';
+
+const SHOWN_VIDEOS = 8;
+const TILE_RATIO = 3 / 4;
+
+/** The newest videos of a teacher, a studio or a session. Without any, it takes no room. */
+export function VideoShelf({ filter }: { filter: RootParams['AllVideos'] }): ReactNode {
+  const { t } = useTranslation('profiles');
+  const { navigate } = useNavigation();
+  const { data: videos = [], error } = useVideoList(filter);
+  if (videos.length === 0 && !error) return null;
+
+  return (
+    <Section title={t('videos')}>
+      {videos.length === 0 ? (
+        <FailureNotice error={error} />
+      ) : (
+        <Carousel
+          label={t('videos')}
+          items={videos.slice(0, SHOWN_VIDEOS)}
+          perPage={2}
+          heightOf={(width) => width / TILE_RATIO}
+          renderItem={(video) => (
+            <VideoTile video={video} onPress={() => navigate('Training', { videoId: video.id })} />
+          )}
+        />
+      )}
+      {videos.length > SHOWN_VIDEOS && (
+        <Button kind="link" label={t('allVideos')} onPress={() => navigate('AllVideos', filter)} />
+      )}
+    </Section>
+  );
+}

@@ -45,12 +45,15 @@ export const reportReason = z.enum([
 ]);
 export type ReportReason = z.output<typeof reportReason>;
 
-export const newReport = z.object({
-  kind: contentKind,
-  targetId: id,
-  reason: reportReason,
-  note: text(500).default(''),
-});
+export const REASONS_FOR: Record<ContentKind, ReportReason[]> = {
+  video: ['not_dance', 'stolen', 'spam', 'harassment', 'sexual', 'violence', 'other'],
+  comment: ['spam', 'harassment', 'sexual', 'violence', 'other'],
+  profile: ['impersonation', 'spam', 'harassment', 'sexual', 'violence', 'other'],
+};
+
+export const newReport = z
+  .object({ kind: contentKind, targetId: id, reason: reportReason, note: text(500).default('') })
+  .refine(({ kind, reason }) => REASONS_FOR[kind].includes(reason), { path: ['reason'] });
 export type NewReport = z.output<typeof newReport>;
 
 /** A video, comment or profile, in the one shape that a moderator sees. */
@@ -80,5 +83,7 @@ export const reviewCase = z.object({
 });
 export type ReviewCase = z.output<typeof reviewCase>;
 
-export const verdict = z.object({ reason: reportReason, removesContent: z.boolean(), stopsPosting: z.boolean() });
+export const verdict = z
+  .object({ reason: reportReason, removesContent: z.boolean(), stopsPosting: z.boolean() })
+  .refine(({ removesContent, stopsPosting }) => removesContent || stopsPosting, { path: ['removesContent'] });
 export type Verdict = z.output<typeof verdict>;

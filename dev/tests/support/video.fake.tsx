@@ -29,6 +29,7 @@ class FakePlayer {
   private rate = 1;
   private playsWhenReady = false;
   private sinceTimeUpdate = 0;
+  private lateReport = null;
 
   constructor(source) {
     players.add(this);
@@ -43,6 +44,8 @@ class FakePlayer {
   set currentTime(seconds) {
     this.requireAlive();
     this.seeks.push(seconds);
+    // Events cross from another thread, so one with the old position may still arrive.
+    if (this.playing) this.lateReport = this.position;
     this.position = Math.min(Math.max(seconds, 0), this.duration);
     // Android goes on by itself when it is sent back from the end.
     if (this.status === 'idle' && this.uri && this.position < this.duration) this.setStatus('readyToPlay');
@@ -113,8 +116,10 @@ class FakePlayer {
     else if (this.playing) this.sinceTimeUpdate += STEP_SEC * this.rate;
 
     if (this.timeUpdateEventInterval > 0 && toMilliseconds(this.sinceTimeUpdate) >= this.timeUpdateEventInterval) {
+      const reported = this.lateReport ?? this.position;
       this.sinceTimeUpdate = 0;
-      this.emit('timeUpdate', { currentTime: toMilliseconds(this.position) });
+      this.lateReport = null;
+      this.emit('timeUpdate', { currentTime: toMilliseconds(reported) });
     }
   }
 

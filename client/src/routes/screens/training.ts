@@ -1,4 +1,5 @@
+import { TrainingScreen } from '../../screens/training/TrainingScreen';
 import type { Screens } from '../params';
 import type { TrainingParams } from '../params/training';
 
-export const trainingScreens: Partial<Screens<TrainingParams>> = {};
+export const trainingScreens: Screens<TrainingParams> = { Training: TrainingScreen };

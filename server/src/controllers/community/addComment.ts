@@ -9,7 +9,7 @@ import { notify } from '../notifications/notify';
 import { enforceRateLimit, type RateLimit } from '../system/rateLimit';
 import { requireWithinVideo } from '../training/withinVideo';
 import { lockLivingUser } from '../users/ownUser';
-import { requireVisibleVideo } from '../videos/read';
+import { requireVisibleVideo } from '../videos/access';
 import { requireVisibleComment } from './comments';
 import { requireMayPost } from './posting';
 import { presentComment } from './present';

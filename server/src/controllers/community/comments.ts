@@ -11,7 +11,7 @@ import {
   listVisibleReplies,
   type CommentDetails,
 } from '../../queries/community/comments';
-import { requireVisibleVideo } from '../videos/read';
+import { requireVisibleVideo } from '../videos/access';
 import { mayRemoveComment, presentComment } from './present';
 
 export async function requireVisibleComment({ db }: Context, viewerId: string, id: string): Promise<CommentDetails> {

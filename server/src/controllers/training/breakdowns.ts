@@ -9,7 +9,7 @@ import {
 } from '../../queries/training/published';
 import { listSections } from '../../queries/training/sections';
 import { requireMayPost } from '../community/posting';
-import { requireVisibleVideo } from '../videos/read';
+import { requireVisibleVideo } from '../videos/access';
 
 async function breakdownBy({ db }: Context, userId: string, videoId: string): Promise<Breakdown> {
   const [sections, counts] = await Promise.all([listSections(db, userId, videoId), findCounts(db, userId, videoId)]);

@@ -1,7 +1,7 @@
 import type { Counts } from '@eightcount/contract/schemas/training';
 import type { Context } from '../../core/context';
 import { deleteCounts, upsertCounts } from '../../queries/training/counts';
-import { requireVisibleVideo } from '../videos/read';
+import { requireVisibleVideo } from '../videos/access';
 import { requireWithinVideo } from './withinVideo';
 
 export async function setCounts(context: Context, userId: string, videoId: string, counts: Counts): Promise<void> {

@@ -4,7 +4,7 @@ import { orNotFound, Refusal } from '../../core/refusal';
 import { inTransaction } from '../../core/transaction';
 import { deleteSection, insertSection, listSections, updateSectionLabel } from '../../queries/training/sections';
 import { lockLivingUser } from '../users/ownUser';
-import { requireVisibleVideo } from '../videos/read';
+import { requireVisibleVideo } from '../videos/access';
 import { requireWithinVideo } from './withinVideo';
 
 function isSameSection(a: NewSection, b: NewSection): boolean {

@@ -1,5 +1,16 @@
 import { expect, test } from 'vitest';
-import { addTap, countAt, eightAt, loopOfEights, nextOne, previousOne, tempoOf } from './counts';
+import {
+  addTap,
+  countAt,
+  eightAt,
+  eightsIn,
+  everyOne,
+  loopOfEights,
+  nextOne,
+  previousOne,
+  shiftByEight,
+  tempoOf,
+} from './counts';
 
 // A count lasts half a second, so the eight-counts begin at 1, 5, 9 and 13 s.
 const COUNTS = { bpm: 120, firstOneSec: 1 };
@@ -18,6 +29,10 @@ test('eight-counts are numbered from the first 1', () => {
 
 test('a seek that lands a millisecond early still shows the 1', () => {
   expect(countAt(COUNTS, 4.999)).toBe(1);
+});
+
+test('each 1 in the video is found, for the timeline', () => {
+  expect(everyOne(COUNTS, 16)).toEqual([1, 5, 9, 13]);
 });
 
 test('a step forward goes to the next 1', () => {
@@ -46,6 +61,23 @@ test('a loop that is set in the lead-in begins at the first 1', () => {
 
 test('a loop of eight-counts ends with the video', () => {
   expect(loopOfEights(COUNTS, 10, 4, 16)).toEqual({ startSec: 9, endSec: 16 });
+});
+
+test('a loop counts as whole eight-counts only from a 1', () => {
+  expect(eightsIn(COUNTS, { startSec: 5, endSec: 13 })).toBe(2);
+  expect(eightsIn(COUNTS, { startSec: 6, endSec: 14 })).toBeNull();
+});
+
+test('a loop moves on by one eight-count and keeps its length', () => {
+  expect(shiftByEight(COUNTS, { startSec: 1, endSec: 9 }, 1, 60)).toEqual({ startSec: 5, endSec: 13 });
+});
+
+test('a loop on the last eight-count moves no further', () => {
+  expect(shiftByEight(COUNTS, { startSec: 13, endSec: 16 }, 1, 16)).toEqual({ startSec: 13, endSec: 16 });
+});
+
+test('a loop that the end of the video cut short is whole again one step back', () => {
+  expect(shiftByEight(COUNTS, { startSec: 13, endSec: 16 }, -1, 16)).toEqual({ startSec: 9, endSec: 13 });
 });
 
 test('three taps give no tempo yet', () => {

@@ -1,4 +1,4 @@
-import { TEMPO_RANGE, type Counts } from '@eightcount/contract/schemas/training';
+import { MIN_LOOP_SEC, TEMPO_RANGE, type Counts } from '@eightcount/contract/schemas/training';
 import { fitLoop, type Span } from './loop';
 
 const MIN_TAPS = 4;
@@ -26,6 +26,10 @@ export function eightAt(counts: Counts, second: number): number {
   return Math.max(0, Math.floor(beatsSinceFirstOne(counts, second) / 8) + 1);
 }
 
+export function everyOne(counts: Counts, durationSec: number): number[] {
+  return Array.from({ length: eightAt(counts, durationSec) }, (_, index) => startOfEight(counts, index));
+}
+
 export function nextOne(counts: Counts, second: number): number {
   return startOfEight(counts, eightAt(counts, second));
 }
@@ -40,6 +44,23 @@ export function previousOne(counts: Counts, second: number): number {
 export function loopOfEights(counts: Counts, second: number, eights: number, durationSec: number): Span {
   const first = Math.max(0, eightAt(counts, second) - 1);
   return fitLoop({ startSec: startOfEight(counts, first), endSec: startOfEight(counts, first + eights) }, durationSec);
+}
+
+function beatsIn({ bpm }: Counts, { startSec, endSec }: Span): number {
+  return Math.round(((endSec - startSec) * bpm) / 60);
+}
+
+/** How many eight-counts a loop holds, or null unless it holds whole ones from a 1. */
+export function eightsIn(counts: Counts, loop: Span): number | null {
+  const eights = beatsIn(counts, loop) / 8;
+  return Number.isInteger(eights) && countAt(counts, loop.startSec) === 1 ? eights : null;
+}
+
+/** Moves a loop to the eight-count before or after the one in which it begins. On the last one it stays. */
+export function shiftByEight(counts: Counts, loop: Span, direction: 1 | -1, durationSec: number): Span {
+  const startSec = startOfEight(counts, eightAt(counts, loop.startSec) - 1 + direction);
+  if (startSec > durationSec - MIN_LOOP_SEC) return loop;
+  return loopOfEights(counts, startSec, Math.ceil(beatsIn(counts, loop) / 8), durationSec);
 }
 
 /** Taps are positions in the video, so any speed gives the same tempo. A rest or a jump begins a new run. */

@@ -99,9 +99,10 @@ export class Drill {
     this.change({ speed, ladder: null });
   }
 
-  startLadder(ladder: Ladder): void {
+  /** Waits at the foot of the ladder. */
+  setUpLadder(ladder: Ladder): void {
+    this.change({ ladder, speed: ladder.firstSpeed, passes: 0, isPlaying: false });
     this.goTo(this.span.startSec);
-    this.change({ ladder, speed: ladder.firstSpeed, passes: 0, isPlaying: true });
   }
 
   stopLadder(): void {

@@ -1,7 +1,6 @@
 import type { VideoPlayer, VideoPlayerStatus, VideoSource } from 'expo-video';
 
-// About a frame, which is how far a loop may run past its end.
-const REPORT_EVERY_SEC = 0.03;
+const FRAME_SEC = 0.03;
 const NEAR_SEC = 0.5;
 const MAX_STALE_REPORTS = 30;
 const INTERRUPTION_MS = 1000;
@@ -37,7 +36,10 @@ export class Playback {
     };
 
     const subscriptions = [
-      player.addListener('timeUpdate', ({ currentTime }) => report(currentTime)),
+      // `durationSec` is rounded, so only the player can say that the video is over.
+      player.addListener('timeUpdate', ({ currentTime }) =>
+        report(Math.min(currentTime, this.durationSec - FRAME_SEC)),
+      ),
       player.addListener('statusChange', ({ status }) => onStatus(status)),
       player.addListener('playToEnd', () => {
         report(this.durationSec);
@@ -52,7 +54,7 @@ export class Playback {
     ];
     this.isAttached = true;
     player.preservesPitch = true;
-    player.timeUpdateEventInterval = REPORT_EVERY_SEC;
+    player.timeUpdateEventInterval = FRAME_SEC;
     onStatus(player.status);
 
     return () => {
@@ -79,9 +81,11 @@ export class Playback {
     this.player.pause();
   }
 
+  /** Stops a frame short of the end, from where a player would not start. */
   seek(toSec: number): void {
+    const { duration } = this.player;
     this.pendingSeek = { toSec, staleReports: 0 };
-    this.player.currentTime = toSec;
+    this.player.currentTime = duration > 0 ? Math.min(toSec, duration - FRAME_SEC) : toSec;
   }
 
   /** Shows more frames while many seeks follow one another. */

@@ -1,0 +1,63 @@
+import type { Video } from '@eightcount/contract/schemas/videos';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BookVideoButton } from '../videos/BookVideoButton';
+import { ControlButton } from './ControlButton';
+import { EightsRow } from './EightsRow';
+import { LoopRow } from './LoopRow';
+import { MarkPractisedButton } from './MarkPractisedButton';
+import { SectionsSheet } from './SectionsSheet';
+import { SpeedPicker } from './SpeedPicker';
+import { ToolsSheet } from './ToolsSheet';
+import { Transport } from './Transport';
+import { useDrill, useDrillState } from './useDrill';
+import type { Tools } from './useTools';
+
+export function Controls({ video, tools }: { video: Video; tools: Tools }): ReactNode {
+  const { t } = useTranslation('training');
+  const drill = useDrill();
+  const loop = useDrillState((state) => state.loop);
+  const isMirrored = useDrillState((state) => state.isMirrored);
+  const [sheet, setSheet] = useState<'sections' | 'tools' | null>(null);
+
+  function openSections(): void {
+    drill.pause();
+    setSheet('sections');
+  }
+
+  return (
+    <View className="gap-2 pb-2">
+      {loop && <LoopRow loop={loop} />}
+      {tools.shownCounts && <EightsRow counts={tools.shownCounts} />}
+      <View className="flex-row items-center px-1">
+        <ControlButton
+          icon="flip-horizontal"
+          label={t('mirror')}
+          isOn={isMirrored}
+          onPress={() => drill.toggleMirror()}
+        />
+        <Transport />
+        <ControlButton
+          icon="repeat"
+          label={t('loop')}
+          isOn={loop !== null}
+          onPress={() => (loop ? drill.setLoop(null) : drill.placeMarkerHere('startSec'))}
+        />
+      </View>
+      <View className="flex-row items-center gap-1 px-1">
+        <ControlButton icon="bookmark-multiple-outline" label={t('sections.open')} onPress={openSections} />
+        <SpeedPicker />
+        <ControlButton icon="tune-variant" label={t('tools')} onPress={() => setSheet('tools')} />
+      </View>
+      <View className="flex-row gap-2 px-2">
+        <MarkPractisedButton videoId={video.id} />
+        <BookVideoButton video={video} />
+      </View>
+      {sheet === 'sections' && (
+        <SectionsSheet video={video} breakdowns={tools.breakdowns} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'tools' && <ToolsSheet video={video} tools={tools} onClose={() => setSheet(null)} />}
+    </View>
+  );
+}

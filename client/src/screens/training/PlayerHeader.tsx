@@ -1,0 +1,56 @@
+import type { Video } from '@eightcount/contract/schemas/videos';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Text } from '../../components/text/Text';
+import { useBackButton } from '../../core/backButton';
+import { timecode } from './timecode';
+import { useDrill, useDrillState } from './useDrill';
+
+interface Props {
+  video: Video;
+  isFullScreen: boolean;
+  onFullScreenChange(isFullScreen: boolean): void;
+}
+
+function Clock(): ReactNode {
+  const { durationSec } = useDrill();
+  const position = useDrillState((state) => timecode(state.positionSec));
+  return (
+    <Text variant="caption" style={{ fontVariant: ['tabular-nums'] }}>
+      {`${position} / ${timecode(durationSec)}`}
+    </Text>
+  );
+}
+
+export function PlayerHeader({ video, isFullScreen, onFullScreenChange }: Props): ReactNode {
+  const { t } = useTranslation(['training', 'common']);
+  const navigation = useNavigation();
+  const drill = useDrill();
+  useBackButton(isFullScreen ? () => onFullScreenChange(false) : null);
+
+  return (
+    <View className="flex-row items-center px-1">
+      <IconButton icon="arrow-left" label={t('common:back')} onPress={navigation.goBack} />
+      <View className="flex-1">
+        <Text variant="strong" role="heading" numberOfLines={1}>
+          {video.studio?.name ?? video.creator.displayName}
+        </Text>
+        <Clock />
+      </View>
+      <IconButton
+        icon="comment-outline"
+        label={t('comments')}
+        size={23}
+        onPress={() => navigation.navigate('Comments', { videoId: video.id, atSec: drill.state.positionSec })}
+      />
+      <IconButton
+        icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
+        label={t(isFullScreen ? 'showControls' : 'hideControls')}
+        onPress={() => onFullScreenChange(!isFullScreen)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+import { communityRoutes } from '@eightcount/contract/routes/community';
+import { serviceOf } from './api';
+
+export const communityService = serviceOf(communityRoutes);

@@ -1,0 +1,4 @@
+import { trainingRoutes } from '@eightcount/contract/routes/training';
+import { serviceOf } from './api';
+
+export const trainingService = serviceOf(trainingRoutes);

@@ -6,7 +6,6 @@ import { BookVideoButton } from '../videos/BookVideoButton';
 import { ControlButton } from './ControlButton';
 import { EightsRow } from './EightsRow';
 import { LoopRow } from './LoopRow';
-import { MarkPractisedButton } from './MarkPractisedButton';
 import { SectionsSheet } from './SectionsSheet';
 import { SpeedPicker } from './SpeedPicker';
 import { ToolsSheet } from './ToolsSheet';
@@ -50,10 +49,11 @@ export function Controls({ video, tools }: { video: Video; tools: Tools }): Reac
         <SpeedPicker />
         <ControlButton icon="tune-variant" label={t('tools')} onPress={() => setSheet('tools')} />
       </View>
-      <View className="flex-row gap-2 px-2">
-        <MarkPractisedButton videoId={video.id} />
-        <BookVideoButton video={video} />
-      </View>
+      {video.offer && (
+        <View className="px-2">
+          <BookVideoButton video={video} />
+        </View>
+      )}
       {sheet === 'sections' && (
         <SectionsSheet video={video} breakdowns={tools.breakdowns} onClose={() => setSheet(null)} />
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { showToast } from '../../core/toast';
 import { useMarkPractised } from '../../hooks/practice';
@@ -32,14 +33,14 @@ export function MarkPractisedButton({ videoId }: { videoId: string }): ReactNode
       accessibilityHint={t('practice.played', { time })}
       disabled={seconds === 0}
       onPress={mark}
-      className={`min-h-12 flex-1 items-center justify-center rounded-xl border-2 border-edge px-1 py-1 active:opacity-60 ${seconds === 0 ? 'opacity-50' : ''}`}
+      className={`min-h-12 max-w-[45%] justify-center active:opacity-60 ${seconds === 0 ? 'opacity-50' : ''}`}
     >
-      <Text variant="label" className="text-center">
-        {t('practice.mark')}
-      </Text>
-      <Text variant="caption" className="text-center" style={{ fontVariant: ['tabular-nums'] }}>
-        {t('practice.played', { time })}
-      </Text>
+      <View className="min-h-10 flex-row items-center gap-1 rounded-full bg-card px-3">
+        <Icon name="check" size={18} />
+        <Text variant="label" className="shrink">
+          {t('practice.mark')}
+        </Text>
+      </View>
     </Pressable>
   );
 }

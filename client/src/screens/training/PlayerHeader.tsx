@@ -5,15 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Text } from '../../components/text/Text';
-import { useBackButton } from '../../core/backButton';
+import { authorOf } from '../../core/videoFacts';
+import { MarkPractisedButton } from './MarkPractisedButton';
 import { timecode } from './timecode';
 import { useDrill, useDrillState } from './useDrill';
-
-interface Props {
-  video: Video;
-  isFullScreen: boolean;
-  onFullScreenChange(isFullScreen: boolean): void;
-}
 
 function Clock(): ReactNode {
   const { durationSec } = useDrill();
@@ -25,18 +20,17 @@ function Clock(): ReactNode {
   );
 }
 
-export function PlayerHeader({ video, isFullScreen, onFullScreenChange }: Props): ReactNode {
+export function PlayerHeader({ video }: { video: Video }): ReactNode {
   const { t } = useTranslation(['training', 'common']);
   const navigation = useNavigation();
   const drill = useDrill();
-  useBackButton(isFullScreen ? () => onFullScreenChange(false) : null);
 
   return (
-    <View className="flex-row items-center px-1">
+    <View className="flex-row items-center pl-1 pr-2">
       <IconButton icon="arrow-left" label={t('common:back')} onPress={navigation.goBack} />
       <View className="flex-1">
         <Text variant="strong" role="heading" numberOfLines={1}>
-          {video.studio?.name ?? video.creator.displayName}
+          {authorOf(video).name}
         </Text>
         <Clock />
       </View>
@@ -46,11 +40,7 @@ export function PlayerHeader({ video, isFullScreen, onFullScreenChange }: Props)
         size={23}
         onPress={() => navigation.navigate('Comments', { videoId: video.id, atSec: drill.state.positionSec })}
       />
-      <IconButton
-        icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
-        label={t(isFullScreen ? 'showControls' : 'hideControls')}
-        onPress={() => onFullScreenChange(!isFullScreen)}
-      />
+      <MarkPractisedButton videoId={video.id} />
     </View>
   );
 }

@@ -54,7 +54,7 @@ export function Stage({
   const isLandscape = Number(video.width) > Number(video.height);
 
   return (
-    <View className="min-h-40 flex-1">
+    <View className="flex-1">
       {/* A target that can be hit in passing. Screen readers have the Play button. */}
       <Pressable accessible={false} onPress={() => drill.togglePlaying()} className="flex-1">
         <View pointerEvents="none" className={`flex-1 ${isLandscape ? 'flex-col' : 'flex-row'}`}>

@@ -1,9 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/buttons/IconButton';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { useBackButton } from '../../core/backButton';
 import type { PlayableVideo } from '../../hooks/videos';
 import { Controls } from './Controls';
 import { CountsEditor } from './CountsEditor';
@@ -30,6 +33,7 @@ function AwakeWhilePlaying(): ReactNode {
 }
 
 export function TrainingPlayer({ video, opening }: Props): ReactNode {
+  const { t } = useTranslation('training');
   const insets = useSafeAreaInsets();
   // A renewed link or a finished download must not restart the video.
   const [firstUri] = useState(video.uri);
@@ -37,6 +41,7 @@ export function TrainingPlayer({ video, opening }: Props): ReactNode {
   const drill = useNewDrill(player, video.durationSec ?? 0);
   const tools = useTools(video);
   const [isFullScreen, setIsFullScreen] = useState(false);
+  useBackButton(isFullScreen ? () => setIsFullScreen(false) : null);
 
   useEffect(() => {
     // In a link, `atSec` is text.
@@ -49,9 +54,18 @@ export function TrainingPlayer({ video, opening }: Props): ReactNode {
     <DrillContext value={drill}>
       <View className="flex-1 bg-black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <AwakeWhilePlaying />
-        <PlayerHeader video={video} isFullScreen={isFullScreen} onFullScreenChange={setIsFullScreen} />
+        <PlayerHeader video={video} />
         <OfflineBanner />
-        <Stage video={video} player={player} tools={tools} />
+        <View className="min-h-40 flex-1">
+          <Stage video={video} player={player} tools={tools} />
+          <View className="absolute bottom-1 right-2 rounded-full bg-scrim">
+            <IconButton
+              icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
+              label={t(isFullScreen ? 'showControls' : 'hideControls')}
+              onPress={() => setIsFullScreen(!isFullScreen)}
+            />
+          </View>
+        </View>
         {!isFullScreen && (
           <>
             <Timeline counts={tools.shownCounts} />

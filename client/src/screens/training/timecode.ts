@@ -1,10 +1,10 @@
 import i18n from 'i18next';
+import { playTime } from '../../core/videoFacts';
 import type { Span } from './drill/loop';
 
-/** 1:05 */
+/** 1:05, until that second is over. */
 export function timecode(second: number): string {
-  const whole = Math.floor(second);
-  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+  return playTime(Math.floor(second));
 }
 
 /** 1:05.2 */

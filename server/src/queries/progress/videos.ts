@@ -1,7 +1,7 @@
 import type { Database } from '../../core/database';
 import type { Row } from '../../core/tables';
 import { anyOf } from '../anyOf';
-import { notHiddenFrom } from '../community/hidden';
+import { isVisibleTo } from '../videos/visible';
 
 export async function isKnownVideo(db: Database, id: string): Promise<boolean> {
   return (await db.selectFrom('videos').select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
@@ -17,8 +17,7 @@ export function listWatchableVideos(
     .selectFrom('videos')
     .select(['id', 'sessionId', 'caption', 'thumbKey'])
     .where((eb) => eb.or([eb('id', '=', anyOf(videoIds)), eb('sessionId', '=', anyOf(sessionIds))]))
-    .where('status', '=', 'ready')
-    .where(notHiddenFrom(viewerId, 'videos.id', 'videos.creatorId', 'videos.studioId'))
+    .where(isVisibleTo(viewerId))
     .orderBy('createdAt')
     .execute();
 }

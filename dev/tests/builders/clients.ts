@@ -1,5 +1,5 @@
 import { clientRoutes } from '@eightcount/contract/routes/clients';
-import type { NewClientPass, NewGrant } from '@eightcount/contract/schemas/clients';
+import type { ClientsQuery, NewClientPass, NewGrant } from '@eightcount/contract/schemas/clients';
 import type { TestPerson } from './people';
 import { wallClockIn, type TestStudio } from './studios';
 
@@ -25,4 +25,15 @@ export function grantToClient(studio: TestStudio, client: { id: string }, fields
 
 export function acceptGrant(dancer: TestPerson, grant: { id: string }) {
   return dancer.call(clientRoutes.acceptGrant, { params: { id: grant.id } });
+}
+
+export function adjustCredits(studio: TestStudio, pass: { id: string }, delta: number, reason = 'Goodwill') {
+  return studio.owner.call(clientRoutes.adjustCredits, {
+    params: { id: studio.id, passId: pass.id },
+    body: { delta, reason },
+  });
+}
+
+export function clientsOf(studio: TestStudio, query: Partial<ClientsQuery> = {}) {
+  return studio.owner.call(clientRoutes.list, { params: { id: studio.id }, query });
 }

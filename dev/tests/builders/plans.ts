@@ -1,17 +1,29 @@
 import { billingRoutes } from '@eightcount/contract/routes/billing';
 import { planRoutes } from '@eightcount/contract/routes/plans';
-import type { NewPlan } from '@eightcount/contract/schemas/plans';
-import { vendorRoutes } from '../../routes';
-import { aPerson, type TestPerson } from './people';
+import type { NewPlan, Subscription } from '@eightcount/contract/schemas/plans';
+import { addHours } from 'date-fns';
+import { testRoutes, vendorRoutes } from '../../routes';
+import { aPerson, aVisitor, type TestPerson } from './people';
+import { runJobs, setServerTime } from './server';
 import type { TestStudio } from './studios';
 
 const PACK = { kind: 'pack', name: '5 classes', priceCents: 6000, credits: 5, validDays: 90 };
 const MEMBERSHIP = { kind: 'membership', name: 'Monthly 8', priceCents: 9000, credits: 8, periodDays: 30 };
 
+const planWith = (fields: Partial<NewPlan>) =>
+  ({ ...(fields.kind === 'membership' ? MEMBERSHIP : PACK), ...fields }) as NewPlan;
+
 /** Unless told otherwise: a pack of 5 for 60.00 that lasts 90 days, or a membership of 8 for 90.00 every 30 days. */
 export function aPlan(studio: TestStudio, fields: Partial<NewPlan> = {}) {
-  const body = { ...(fields.kind === 'membership' ? MEMBERSHIP : PACK), ...fields } as NewPlan;
-  return studio.owner.call(planRoutes.create, { params: { id: studio.id }, body });
+  return studio.owner.call(planRoutes.create, { params: { id: studio.id }, body: planWith(fields) });
+}
+
+export function editPlan(studio: TestStudio, planId: string, fields: Partial<NewPlan>) {
+  return studio.owner.call(planRoutes.update, { params: { id: studio.id, planId }, body: planWith(fields) });
+}
+
+export function retirePlan(studio: TestStudio, planId: string) {
+  return studio.owner.call(planRoutes.retire, { params: { id: studio.id, planId } });
 }
 
 /** Pays at the vendor, and doesn't tell the server. */
@@ -36,6 +48,17 @@ export async function aDancerWithPack(studio: TestStudio, fields: Partial<NewPla
 
 export function aMember(studio: TestStudio, fields: Partial<NewPlan & { kind: 'membership' }> = {}) {
   return aDancerWithPack(studio, { ...fields, kind: 'membership' });
+}
+
+export function cancelMembership(dancer: TestPerson, pass: { id: string }) {
+  return dancer.call(planRoutes.cancel, { params: { id: pass.id } });
+}
+
+/** Goes to just after the period's end, where the vendor tries to charge and the server hears of it. */
+export async function reachRenewal(pass: Subscription, outcome: 'paid' | 'declined') {
+  await setServerTime(addHours(pass.periodEnd, 2));
+  await aVisitor().call(testRoutes.chargeRenewal, { body: { providerRef: String(pass.providerRef), outcome } });
+  await runJobs();
 }
 
 /** Those that haven't ended, newest first. */

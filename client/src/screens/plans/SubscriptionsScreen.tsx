@@ -50,7 +50,7 @@ export function SubscriptionsScreen({ navigation }: ScreenProps<'Subscriptions'>
       <Segments
         options={VIEWS.map((value) => ({ value, label: t(`subscriptions.${value}`) }))}
         value={view}
-        onChange={setView}
+        onChange={(chosen) => setView(chosen)}
       />
     </>
   );

@@ -1,8 +1,8 @@
-import { unusedCents } from '@eightcount/contract/rules/passes';
+import { isRecurring, unusedCents } from '@eightcount/contract/rules/passes';
 import type { Context } from '../../core/context';
 import type { Transaction } from '../../core/transaction';
 import { deleteGrants } from '../../queries/clients/grants';
-import { lockCurrentPasses } from '../../queries/plans/passes';
+import { lockCurrentPasses, updatePasses } from '../../queries/plans/passes';
 import { listRunningPassPayments, type PassPayment } from '../../queries/plans/payments';
 import { retirePlansOf } from '../../queries/plans/plans';
 import { queueRefunds } from '../billing/refunds';
@@ -54,5 +54,7 @@ export async function closeStudioPasses(tx: Transaction, studioId: string): Prom
   const refunds = await listPassRefunds(tx, studioId);
   await queueRefunds(tx, refunds);
   await endPasses(tx, passes);
+  // A check finds, and refunds, a renewal that the vendor has charged ahead.
+  await updatePasses(tx.db, passes.filter(isRecurring), { checkAt: tx.clock.now() });
   await notify(tx, closureNotices(studioId, passes, refunds));
 }

@@ -75,6 +75,18 @@ test('a membership that is cancelled at the vendor shows as cancelling within a 
   expect(await reloadPass(member, member.pass)).toMatchObject({ status: 'cancelling' });
 });
 
+test('a cancelled membership that the vendor revives is stopped again', async () => {
+  const member = await aMember(await aStudio());
+  await cancelMembership(member, member.pass);
+  await runJobs();
+  server.billing.books.memberships.get(member.pass.providerRef).status = 'active';
+
+  await setServerTime(addHours(new Date(), 24));
+  await runJobs();
+
+  expect(await server.billing.getMembership(member.pass.providerRef)).toMatchObject({ status: 'cancelling' });
+});
+
 test('a pack has no renewal to cancel', async () => {
   const dancer = await aDancerWithPack(await aStudio());
 

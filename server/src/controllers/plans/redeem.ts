@@ -2,9 +2,8 @@ import { blocksPurchaseOf } from '@eightcount/contract/rules/passes';
 import { addHours } from 'date-fns';
 import type { Context } from '../../core/context';
 import { Refusal } from '../../core/refusal';
-import { enqueue } from '../../core/queue';
 import { inTransaction, type Transaction } from '../../core/transaction';
-import type { Receipt } from '../../ports/billing';
+import type { PurchasedItem, Receipt } from '../../ports/billing';
 import { findPayment } from '../../queries/billing/payments';
 import { lockCurrentPasses } from '../../queries/plans/passes';
 import { lockOffer, type Offer } from '../../queries/plans/plans';
@@ -13,12 +12,9 @@ import { claimReceipt, recordPayment } from '../billing/payments';
 import { issuePass } from './lifecycle';
 import { refundUnwanted } from './refundUnwanted';
 import { checkMembership } from './renewal';
-import { stopRenewalQueue } from './stopRenewals';
+import { queueStops } from './stopRenewals';
 
-interface PlanItem {
-  providerPriceId: string;
-  renewalOf?: string;
-}
+type PlanItem = Extract<PurchasedItem, { kind: 'plan' }>;
 
 async function buysPass(tx: Transaction, receipt: Receipt, offer: Offer): Promise<boolean> {
   if (offer.retiredAt || receipt.amountCents !== offer.priceCents || receipt.currency !== offer.currency) return false;
@@ -62,8 +58,7 @@ async function redeemOnce(tx: Transaction, item: PlanItem, receipt: Receipt): Pr
   if (isWanted) return;
 
   await refundUnwanted(tx, payment);
-  if (offer.kind === 'membership')
-    await enqueue(tx, stopRenewalQueue, [{ providerRef: item.renewalOf ?? providerRef }]);
+  if (offer.kind === 'membership') await queueStops(tx, [{ providerRef: item.renewalOf ?? providerRef }]);
 }
 
 /** Records a payment for a plan, and makes its pass or refunds it. Safe to repeat. */

@@ -15,6 +15,7 @@ import { notify } from '../notifications/notify';
 import { changeCredits, expiryOf } from './credits';
 import { endPasses } from './lifecycle';
 import { refundUnwanted } from './refundUnwanted';
+import { queueStops } from './stopRenewals';
 import { sweepPasses } from './sweep';
 
 type Renewal = MembershipState['renewals'][number];
@@ -87,7 +88,10 @@ async function followPayments(
 async function followStatus(tx: Transaction, pass: SubscriptionRow, report: MembershipState): Promise<void> {
   const now = tx.clock.now();
   const status = statusAfterReport(pass, report.status, now);
-  await updatePass(tx.db, pass.id, { status, checkAt: nextCheckTime(pass.periodEnd, report.status, now) });
+  // An ended pass is watched for as long as the vendor might still charge for it.
+  const { periodEnd } = status === 'ended' ? report : pass;
+  await updatePass(tx.db, pass.id, { status, checkAt: nextCheckTime(periodEnd, report.status, now) });
+  if (report.status === 'active' && status !== 'active') await queueStops(tx, [pass]);
   if (status === pass.status) return;
 
   if (status === 'ended') await endPasses(tx, [pass]);

@@ -19,13 +19,14 @@ export async function applyCreditChanges(db: Database, changes: CreditChange[], 
   await sql`
     with written as (
       insert into credit_changes (subscription_id, delta, reason, booking_id, note, created_at)
-      select change.*, ${now}::timestamptz
+      select change.subscription_id, delta, reason, booking_id, change.note, ${now}::timestamptz
       from unnest(
         ${column('subscriptionId')}::uuid[], ${column('delta')}::int[], ${column('reason')}::text[],
         ${column('bookingId')}::uuid[], ${column('note')}::text[]
-      ) as change (subscription_id, delta, reason, booking_id, note)
+      ) with ordinality as change (subscription_id, delta, reason, booking_id, note, place)
       join subscriptions on subscriptions.id = change.subscription_id
       where subscriptions.credits_left is not null
+      order by place
       returning subscription_id, delta
     )
     update subscriptions set credits_left = credits_left + total.delta

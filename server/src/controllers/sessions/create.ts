@@ -10,6 +10,7 @@ import { listSessionDetails } from '../../queries/sessions/details';
 import { insertRepeatRule } from '../../queries/sessions/series';
 import { insertSessions } from '../../queries/sessions/sessions';
 import type { StudioRow } from '../../queries/studios/studios';
+import { indexSessionTitles } from '../discover/searchIndex';
 import { withLockedStudio } from '../studios/lock';
 import { admitTeacherAndRoom, comingClosures, requireFuture, requireOpenAt } from './checks';
 import { requireNoClash } from './clashes';
@@ -56,6 +57,8 @@ export function scheduleSession(context: Context, studioId: string, newSession: 
     await admitTeacherAndRoom(tx, studio, request);
 
     const ids = request.repeatsWeekly ? await addSeries(tx, studio, request) : await addOneOff(tx, studio, request);
+    await indexSessionTitles(tx, studio);
+
     const sessions = await listSessionDetails(tx.db, ids);
     return wholeList(sessions.map((session) => presentSession(tx, session)));
   });

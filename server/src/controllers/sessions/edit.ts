@@ -10,6 +10,8 @@ import type { RepeatRule } from '../../queries/sessions/series';
 import { updateSessions } from '../../queries/sessions/sessions';
 import type { StudioRow } from '../../queries/studios/studios';
 import { serveWaitlist } from '../bookings/waitlist';
+import { indexSessionTitles } from '../discover/searchIndex';
+import { takeBackEarlyCheckIns } from '../door/attendance';
 import { announceChange, noteFrom, tellTeachers } from './announce';
 import { admitTeacherAndRoom, requireOpenAt } from './checks';
 import { requireNoClash } from './clashes';
@@ -82,6 +84,7 @@ async function applyChanges(tx: Transaction, studio: StudioRow, changes: Change[
     const { id, startsAt, endsAt, isMoved } = after;
     await updateSessions(tx.db, [id], { ...templateOf(after), startsAt, endsAt, isMoved });
   }
+  for (const { after } of changes.filter(hasNewStart)) await takeBackEarlyCheckIns(tx, after);
 
   const news = changes.filter(isNews);
   await announceChange(
@@ -121,6 +124,7 @@ export function editSession(context: Context, sessionId: string, edit: SessionEd
 
     await requirePossible(tx, studio, changes, changedRule);
     await applyChanges(tx, studio, changes, note);
+    await indexSessionTitles(tx, studio);
     return getSession(tx, sessionId);
   });
 }

@@ -6,6 +6,7 @@ import { toWallClock } from '../../core/time';
 import { listSessionDetails } from '../../queries/sessions/details';
 import { getRepeatRule } from '../../queries/sessions/series';
 import { listComingAfterWeek } from '../../queries/sessions/sessions';
+import { indexSessionTitles } from '../discover/searchIndex';
 import { withLockedStudio } from '../studios/lock';
 import { lastWeekOf } from './dates';
 import { makeDueDates, saveRule } from './repeat';
@@ -36,6 +37,7 @@ export async function setSeriesEnd(
 
     await saveRule(tx, studio, { ...rule, lastWeek });
     await makeDueDates(tx, studio, rule.id);
+    await indexSessionTitles(tx, studio);
     return getSeriesEnd(tx, sessionId);
   });
 }

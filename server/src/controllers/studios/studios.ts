@@ -14,6 +14,7 @@ import {
   listStudiosOf,
   updateStudio,
 } from '../../queries/studios/studios';
+import { indexStudio } from '../discover/searchIndex';
 import { storePicture } from '../media/pictures';
 import { queueFileRemoval } from '../media/removal';
 import { addRole } from '../users/ownUser';
@@ -33,7 +34,9 @@ export async function openStudio(context: Context, ownerId: string, studio: NewS
 
   return inTransaction(context, async (tx) => {
     await addRole(tx, ownerId, 'owner');
-    return presentStudio(tx, await insertStudio(tx.db, { ...studio, ownerId, createdAt: tx.clock.now() }));
+    const opened = await insertStudio(tx.db, { ...studio, ownerId, createdAt: tx.clock.now() });
+    await indexStudio(tx, opened);
+    return presentStudio(tx, opened);
   });
 }
 
@@ -58,6 +61,7 @@ export async function changeStudio(context: Context, studioId: string, changes: 
     if (isInNewRegion && (await hasSessionsOrPlans(tx.db, studioId))) throw new Refusal('studio_in_use');
 
     if (cellOf(after) !== cellOf(before)) await moveSessionsToCell(tx.db, studioId, cellOf(after));
+    await indexStudio(tx, after);
     return presentStudio(tx, after);
   });
 }

@@ -6,12 +6,17 @@ import type {
   VideoChanges,
   VideosQuery,
 } from '@eightcount/contract/schemas/videos';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { isPassing } from '../core/failure';
 import { videoService } from '../services/videos';
 import { useDownloads } from '../stores/downloads';
 import { hide } from '../stores/hidden';
 import { useDownload } from './downloads';
+import { patchFeed } from './feed';
 import { useChange, useData, usePagedData, type Change, type Data, type PagedData } from './serverData';
+
+const POLL_MS = 2000;
 
 /** `uri` and `posterUrl` are files on the phone if the video is downloaded. */
 export interface PlayableVideo extends Video {
@@ -44,8 +49,14 @@ export function useSavedVideos(): PagedData<Video> {
   return usePagedData(videoService.saved, { query: {} });
 }
 
+/** Reloads by itself for as long as one of them is processing. */
 export function useOwnVideos(): PagedData<OwnVideo> {
-  return usePagedData(videoService.own, { query: {} });
+  const [isPolling, setIsPolling] = useState(false);
+  const videos = usePagedData(videoService.own, { query: {} }, { refreshEveryMs: isPolling ? POLL_MS : undefined });
+
+  const isProcessing = videos.data?.some(({ status }) => status === 'processing') ?? false;
+  if (isProcessing !== isPolling) setIsPolling(isProcessing);
+  return videos;
 }
 
 export function useLinkableSessions(query: Pick<LinkableSessionsQuery, 'when' | 'studioId'>): PagedData<Session> {
@@ -53,7 +64,11 @@ export function useLinkableSessions(query: Pick<LinkableSessionsQuery, 'when' | 
 }
 
 export function useUpdateVideo(id: string): Change<VideoChanges, Video> {
-  return useChange((body) => videoService.update({ params: { id }, body }), { showsOwnFailure: true });
+  const client = useQueryClient();
+  return useChange((body) => videoService.update({ params: { id }, body }), {
+    showsOwnFailure: true,
+    onSuccess: (updated) => patchFeed(client, (video) => (video.id === id ? updated : video)),
+  });
 }
 
 export function useRemoveVideo(id: string): Change {

@@ -3,8 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useFormat } from '../../core/format';
-import { authorOf, playTime } from '../../core/videoFacts';
+import { authorOf, playTime, useVideoTitle } from '../../core/videoFacts';
 import { useTheme } from '../../providers/theme';
 import { Picture } from '../pictures/Picture';
 import { Icon } from '../text/Icon';
@@ -14,8 +13,7 @@ import { Text } from '../text/Text';
 export function VideoTile({ video, onPress }: { video: Video; onPress(): void }): ReactNode {
   const { t } = useTranslation('videos');
   const { colors } = useTheme();
-  const format = useFormat();
-  const title = video.caption || video.styleIds.map(format.style).join(', ');
+  const title = useVideoTitle(video);
 
   return (
     <Pressable

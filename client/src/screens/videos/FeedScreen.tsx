@@ -1,5 +1,38 @@
-import type { ReactNode } from 'react';
+import type { StyleId } from '@eightcount/contract/schemas/styles';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StylePickerSheet } from '../../components/inputs/StylePicker';
+import { useFeed, useFeedFilter } from '../../hooks/feed';
+import { ThemeRoot } from '../../providers/theme';
+import { FeedHeader } from './feed/FeedHeader';
+import { FeedVideos } from './feed/FeedVideos';
 
 export function FeedScreen(): ReactNode {
-  return null;
+  const isFocused = useIsFocused();
+  const filter = useFeedFilter();
+  const feed = useFeed(filter);
+  /** Null while the sheet is closed. */
+  const [pickedStyles, setPickedStyles] = useState<StyleId[] | null>(null);
+  const pickStyles = (): void => setPickedStyles(filter.styleIds);
+
+  function applyStyles(styleIds: StyleId[]): void {
+    filter.setStyleIds(styleIds);
+    setPickedStyles(null);
+  }
+
+  return (
+    <ThemeRoot scheme="dark">
+      {isFocused && <StatusBar style="light" />}
+      <View className="flex-1 bg-black">
+        <FeedHeader filter={filter} onPickStyles={pickStyles} />
+        {/* Another filter or a restart gives another list, which opens at its top. */}
+        <FeedVideos key={feed.key} feed={feed} onPickStyles={pickStyles} />
+      </View>
+      {pickedStyles && (
+        <StylePickerSheet value={pickedStyles} onChange={setPickedStyles} onClose={() => applyStyles(pickedStyles)} />
+      )}
+    </ThemeRoot>
+  );
 }

@@ -1,0 +1,81 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Loaded } from '../../../components/feedback/Loaded';
+import { useIsInSight } from '../../../core/inSight';
+import { showFailure } from '../../../core/toast';
+import type { Feed } from '../../../hooks/feed';
+import type { TabParams } from '../../../routes/params';
+import { useIsOnline } from '../../../stores/connection';
+import { useDownloads } from '../../../stores/downloads';
+import { useHiddenIds } from '../../../stores/hidden';
+import { FeedPager } from './FeedPager';
+
+const VIDEOS_AHEAD = 3;
+
+function useOnReturn(action: () => void): void {
+  const isInSight = useIsInSight();
+  const wasInSight = useRef(isInSight);
+  const onReturn = useEffectEvent(action);
+
+  useEffect(() => {
+    if (isInSight && !wasInSight.current) onReturn();
+    wasInSight.current = isInSight;
+  }, [isInSight]);
+}
+
+function useOnOwnTabPress(action: () => void): void {
+  const navigation = useNavigation<BottomTabNavigationProp<TabParams>>();
+  const onPress = useEffectEvent(action);
+  useEffect(() => navigation.addListener('tabPress', () => navigation.isFocused() && onPress()), [navigation]);
+}
+
+function DownloadedVideos(): ReactNode {
+  const { t } = useTranslation('videos');
+  const videos = useDownloads((state) => state.videos);
+  const [index, setIndex] = useState(0);
+
+  if (videos.length === 0) return <EmptyState icon="bookmark-outline" text={t('feed.offlineEmpty')} />;
+  return <FeedPager videos={videos} index={index} onIndexChange={setIndex} />;
+}
+
+export function FeedVideos({ feed, onPickStyles }: { feed: Feed; onPickStyles(): void }): ReactNode {
+  const { t } = useTranslation('videos');
+  const isOnline = useIsOnline();
+  const hiddenIds = useHiddenIds();
+  const { data, hasNextPage, isFetching, fetchNextPage } = feed.pages;
+  const videos = useMemo(
+    () =>
+      (data ?? []).filter((video) => !hiddenIds.some((id) => [video.id, video.creatorId, video.studioId].includes(id))),
+    [data, hiddenIds],
+  );
+  const [scrolledTo, setScrolledTo] = useState(0);
+  const index = Math.min(scrolledTo, videos.length - 1);
+
+  const loadMore = useEffectEvent(() => {
+    if (hasNextPage && !isFetching) fetchNextPage({ throwOnError: true }).catch(showFailure);
+  });
+  useEffect(() => {
+    if (isOnline && index + VIDEOS_AHEAD >= videos.length) loadMore();
+  }, [isOnline, index, videos.length]);
+  useOnReturn(() => feed.catchUp(videos[index]));
+  useOnOwnTabPress(feed.restart);
+
+  if (!isOnline) return <DownloadedVideos />;
+  if (videos.length > 0) {
+    return <FeedPager videos={videos} index={index} onIndexChange={setScrolledTo} onRefresh={feed.restart} />;
+  }
+  return (
+    <Loaded from={feed.pages}>
+      {() => (
+        <EmptyState
+          icon="movie-open-outline"
+          text={t('feed.empty')}
+          action={{ label: t('feed.pickStyles'), onPress: onPickStyles }}
+        />
+      )}
+    </Loaded>
+  );
+}

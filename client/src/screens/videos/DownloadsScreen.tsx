@@ -1,6 +1,7 @@
 import { MEGABYTE } from '@eightcount/contract/rules/videos';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Meter } from '../../components/charts/Meter';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
@@ -11,7 +12,6 @@ import { useConfirm } from '../../core/confirm';
 import { MAX_DOWNLOAD_BYTES, MAX_DOWNLOADS, totalBytes } from '../../core/downloadLimits';
 import { useLatestSavedVideos } from '../../hooks/downloads';
 import { useDownloads, useDownloadSetting } from '../../stores/downloads';
-import { Meter } from './Meter';
 
 const CAP_MEGABYTES = MAX_DOWNLOAD_BYTES / MEGABYTE;
 
@@ -37,7 +37,7 @@ export function DownloadsScreen(): ReactNode {
       <Section title={t('space')}>
         <Card>
           <Text variant="strong">{t('used', { used: Math.ceil(usedBytes / MEGABYTE), cap: CAP_MEGABYTES })}</Text>
-          <Meter label={t('space')} fraction={usedBytes / MAX_DOWNLOAD_BYTES} />
+          <Meter share={usedBytes / MAX_DOWNLOAD_BYTES} />
           <Text variant="detail">{t('count', { count: videos.length })}</Text>
           {missing > 0 && <Text variant="detail">{t('missing', { count: missing })}</Text>}
         </Card>

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { PagedList } from '../../components/layout/PagedList';
 import { GUTTER, Screen } from '../../components/layout/Screen';
 import { Badge } from '../../components/text/Badge';
+import { Text } from '../../components/text/Text';
 import { authorOf } from '../../core/videoFacts';
 import { useDownload } from '../../hooks/downloads';
 import { useSave } from '../../hooks/reactions';

@@ -40,7 +40,11 @@ export function FeedPager({ videos, index, onIndexChange, onRefresh }: Props): R
 
   return (
     // A hidden screen reports no height, and the list must keep its place meanwhile.
-    <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}>
+    <View
+      testID="feed"
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+    >
       <FlashList
         data={videos}
         keyExtractor={(video) => video.id}

@@ -31,7 +31,11 @@ function SessionSheet({ studioId, value, onPick, onClose }: SheetProps): ReactNo
 
   return (
     <Sheet title={t('session')} isTall onClose={onClose}>
-      <Segments options={TIMES.map((time) => ({ value: time, label: t(time) }))} value={when} onChange={setWhen} />
+      <Segments
+        options={TIMES.map((time) => ({ value: time, label: t(time) }))}
+        value={when}
+        onChange={(time) => setWhen(time)}
+      />
       <Loaded from={pages}>
         {(sessions) => (
           <MenuGroup note={sessions.length === 0 ? t('noSessions') : undefined}>

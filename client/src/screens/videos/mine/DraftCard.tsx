@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { Meter } from '../../../components/charts/Meter';
 import { Badge } from '../../../components/text/Badge';
 import { Text } from '../../../components/text/Text';
 import { useConfirm } from '../../../core/confirm';
 import { describeFailure } from '../../../core/failure';
 import { MAX_RETRIES, useFrame, useSendDraft } from '../../../hooks/uploads';
 import { dropDraft, useTransfers, type Draft, type RunningTransfer } from '../../../stores/uploads';
-import { Meter } from '../Meter';
 import { VideoRow } from '../VideoRow';
 
 function Progress({ transfer: { percent, retries } }: { transfer: RunningTransfer }): ReactNode {
@@ -18,7 +18,7 @@ function Progress({ transfer: { percent, retries } }: { transfer: RunningTransfe
 
   return (
     <>
-      <Meter label={t('status.uploading')} fraction={percent / 100} />
+      <Meter share={percent / 100} />
       <Text variant="detail">{[retry, t('progress', { percent })].filter(Boolean).join(' · ')}</Text>
     </>
   );

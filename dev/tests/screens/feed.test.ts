@@ -1,0 +1,204 @@
+import { readFileSync } from 'node:fs';
+import * as downloadHooks from '@eightcount/client/src/hooks/downloads';
+import * as reactionHooks from '@eightcount/client/src/hooks/reactions';
+import { authRoutes } from '@eightcount/contract/routes/auth';
+import { videoRoutes } from '@eightcount/contract/routes/videos';
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { aPerson } from '../builders/people';
+import { runJobs } from '../builders/server';
+import { aClip, aCreator, anUpload } from '../builders/videos';
+import { closeApp, openApp, setAirplaneMode, setAppState } from '../support/app';
+import { answerAlert, findControl, findText, tap } from '../support/hands';
+import { phone } from '../support/phone';
+import { livePlayers } from '../support/video.fake';
+
+afterEach(() => void jest.restoreAllMocks());
+
+const playing = () => livePlayers().filter((player) => player.playing);
+const untilPlaying = (part: string) =>
+  waitFor(() => expect(playing().map((player) => player.uri)).toEqual([expect.stringContaining(part)]));
+const untilSilent = () => waitFor(() => expect(playing()).toHaveLength(0));
+
+/** Opens a dancer's feed on these videos, from the top down, and waits until one plays. */
+async function openFeed(uploads = [{}], profile = {}) {
+  const teacher = await aCreator('Tara Teacher');
+  const videos = [];
+  for (const options of uploads.toReversed()) videos.unshift(await anUpload(teacher, options));
+  await runJobs();
+
+  const dancer = await aPerson(profile);
+  openApp({ as: dancer });
+  await waitFor(() => expect(playing()).toHaveLength(1));
+  return { teacher, dancer, videos };
+}
+
+async function swipeTo(index: number) {
+  const card = await findControl('Train');
+  const page = { width: 390, height: 100 };
+  fireEvent(screen.getByTestId('feed'), 'layout', { nativeEvent: { layout: page } });
+  fireEvent.scroll(card, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: index * page.height },
+      layoutMeasurement: page,
+      contentSize: { ...page, height: 10 * page.height },
+    },
+  });
+}
+
+async function saveAndDownload() {
+  await tap('Save');
+  await waitFor(() => expect(phone.downloads.size).toBe(2));
+}
+
+test('a swipe plays the next video, with players for its two neighbours and no others', async () => {
+  const { videos } = await openFeed([{}, {}, {}, {}, {}]);
+
+  await swipeTo(1);
+  await swipeTo(2);
+
+  await untilPlaying(videos[2].id);
+  const neighbours = videos.slice(1, 4).map(({ id }) => expect.stringContaining(id));
+  await waitFor(() => expect(livePlayers().map((player) => player.uri)).toEqual(neighbours));
+});
+
+test('a swipe redraws only the cards around it, and none of their buttons', async () => {
+  const { videos } = await openFeed([{}, {}, {}, {}]);
+  await swipeTo(0);
+  const [cardDraws, buttonDraws] = [jest.spyOn(downloadHooks, 'useDownload'), jest.spyOn(reactionHooks, 'useLike')];
+
+  await swipeTo(1);
+  await untilPlaying(videos[1].id);
+
+  expect(new Set(cardDraws.mock.calls.flat())).toEqual(new Set(videos.slice(0, 3).map(({ id }) => id)));
+  expect(buttonDraws).not.toHaveBeenCalled();
+});
+
+test('a like is stored, and redraws only its own card', async () => {
+  const { dancer, videos } = await openFeed([{}, {}]);
+  const cardDraws = jest.spyOn(downloadHooks, 'useDownload');
+
+  await tap('Like');
+
+  await waitFor(() => expect(new Set(cardDraws.mock.calls.flat())).toEqual(new Set([videos[0].id])));
+  expect(await findControl('Like')).toHaveAccessibilityValue({ text: '1' });
+  expect(await dancer.call(videoRoutes.get, { params: { id: videos[0].id } })).toMatchObject({ isLiked: true });
+});
+
+test('a like shows at once, and is undone when the server refuses it', async () => {
+  const { teacher, videos } = await openFeed();
+  await teacher.call(videoRoutes.remove, { params: { id: videos[0].id } });
+  const likeDraws = jest.spyOn(reactionHooks, 'useLike');
+
+  await tap('Like');
+
+  await findText('This is no longer available.');
+  await waitFor(() => expect(likeDraws.mock.results.map(({ value }) => value.isOn)).toEqual([true, false]));
+});
+
+test("a follow shows on all of the creator's videos", async () => {
+  await openFeed([{}, {}]);
+
+  await tap('Follow Tara Teacher');
+  await swipeTo(1);
+
+  expect(await findControl('Unfollow Tara Teacher')).toBeOnTheScreen();
+});
+
+test('the video pauses while the phone is locked', async () => {
+  const { videos } = await openFeed();
+
+  setAppState('background');
+  await untilSilent();
+
+  setAppState('active');
+  await untilPlaying(videos[0].id);
+});
+
+test('under another screen the video pauses, and its neighbour gives its player up', async () => {
+  await openFeed([{}, {}]);
+
+  await tap('Me');
+
+  await untilSilent();
+  expect(livePlayers()).toHaveLength(1);
+});
+
+test('a stream that breaks can be tried again', async () => {
+  const { videos } = await openFeed();
+
+  act(() => playing()[0].fail());
+  await tap('Try again');
+
+  await untilPlaying(videos[0].id);
+});
+
+test('a landscape video is fitted, not cropped', async () => {
+  await openFeed([{ content: readFileSync(aClip({ size: '64x36' })) }]);
+
+  expect(screen.getByTestId('video')).toHaveProp('contentFit', 'contain');
+});
+
+test('the feed opens on the favourite styles, and the filter adds others', async () => {
+  const { videos } = await openFeed([{ styleIds: ['ballet'] }, { styleIds: ['house'] }], { favStyles: ['house'] });
+  await untilPlaying(videos[1].id);
+
+  await tap('Filter by style', 'Ballet', 'Done');
+
+  await untilPlaying(videos[0].id);
+});
+
+test('a tap on its own tab brings the feed new videos', async () => {
+  const { teacher } = await openFeed();
+  const newest = await anUpload(teacher);
+  await runJobs();
+
+  await tap('Feed');
+
+  await untilPlaying(newest.id);
+});
+
+test('after a restart in airplane mode, a saved video plays from its file under a banner', async () => {
+  const { videos } = await openFeed();
+  await saveAndDownload();
+  await closeApp();
+
+  setAirplaneMode(true);
+  openApp();
+
+  expect(await findText("You're offline. Showing your saved videos.")).toBeOnTheScreen();
+  await untilPlaying(`file:///downloads/${videos[0].id}.mp4`);
+});
+
+test('taking a video off Saved deletes its files', async () => {
+  await openFeed();
+  await saveAndDownload();
+
+  await tap('Me', 'Saved', 'Remove from Saved');
+
+  await findText(/Save videos in the feed/);
+  await waitFor(() => expect(phone.downloads.size).toBe(0));
+});
+
+test('turning downloads off frees their space', async () => {
+  await openFeed();
+  await saveAndDownload();
+  await tap('Me', 'Saved', 'Downloads');
+  await findText('1 MB of 500 MB');
+
+  await tap('Download saved videos');
+  await answerAlert('Turn off');
+
+  expect(await findText('0 MB of 500 MB')).toBeOnTheScreen();
+  expect(phone.downloads.size).toBe(0);
+});
+
+test('a sign-out deletes the downloads', async () => {
+  const { dancer } = await openFeed();
+  await saveAndDownload();
+
+  await dancer.call(authRoutes.signOutEverywhere);
+
+  await findControl('Send code');
+  expect(phone.downloads.size).toBe(0);
+});

@@ -55,9 +55,7 @@ test('cancelling a session with 500 bookings, twice at once, refunds everyone on
   const session = await aSession(studio, { capacity: 500 });
   const payments = await sellByCard(session, 500);
 
-  const t0 = performance.now();
   await Promise.all([cancelSession(studio, session), cancelSession(studio, session)]);
-  console.log('TIMING', performance.now() - t0);
   await server.runJobs();
 
   const notices = await server.context.db.selectFrom('notifications').select('userId').execute();

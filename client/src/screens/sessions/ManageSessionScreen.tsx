@@ -15,7 +15,7 @@ import { useNow } from '../../core/timers';
 import { useSeriesEnd, useSession } from '../../hooks/sessions';
 import type { ScreenProps } from '../../routes/params';
 import { Fullness } from './Fullness';
-import { fieldsOf } from './sessionForm';
+import { copyOf } from './sessionForm';
 
 function SeriesRow({ sessionId }: { sessionId: string }): ReactNode {
   const { t } = useTranslation('sessions');
@@ -41,7 +41,6 @@ function SessionMenu({ session }: { session: Session }): ReactNode {
   const isWeekly = session.repeatRuleId !== null;
   const isOver = addMinutes(session.startsAt, session.durationMin) <= useNow(60_000);
   const isEditable = session.status === 'scheduled' && !isOver;
-  const draft = { ...fieldsOf(session), repeatsWeekly: isWeekly };
 
   return (
     <>
@@ -76,7 +75,7 @@ function SessionMenu({ session }: { session: Session }): ReactNode {
         <LinkRow
           icon="content-copy"
           label={t('manage.duplicate')}
-          onPress={() => navigate('NewSession', { studioId, draft })}
+          onPress={() => navigate('NewSession', { studioId, draft: copyOf(session) })}
         />
         <LinkRow icon="eye-outline" label={t('manage.view')} onPress={() => navigate('Session', { sessionId })} />
         {(isEditable || (isWeekly && !isOver)) && (

@@ -1,3 +1,4 @@
-import type { Job } from './job';
+import { eraseAccount, erasureQueue } from '../controllers/account/deletion';
+import { onQueue } from './job';
 
-export const accountJobs: Job[] = [];
+export const accountJobs = [onQueue(erasureQueue, eraseAccount)];

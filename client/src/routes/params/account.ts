@@ -3,4 +3,8 @@ export type AccountParams = {
   Settings: undefined;
   Terms: undefined;
   Privacy: undefined;
+  Support: undefined;
+  Licences: undefined;
+  ExportData: undefined;
+  DeleteAccount: undefined;
 };

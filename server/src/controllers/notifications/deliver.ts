@@ -2,6 +2,7 @@ import type { NotificationKind } from '@eightcount/contract/schemas/notification
 import type { Context } from '../../core/context';
 import { defineQueue, enqueue } from '../../core/queue';
 import { notificationMail } from '../../mail/notificationMail';
+import { AddressRejected } from '../../ports/mail';
 import { findNotificationDetails, type NotificationDetails } from '../../queries/notifications/details';
 import { listDeviceTokens } from '../../queries/notifications/devices';
 import { presentNotification } from './present';
@@ -49,5 +50,11 @@ export async function mailNotification(context: Context, { notificationId }: Del
   const details = await findDeliverable(context, notificationId);
   if (!details?.email) return;
 
-  await context.mail.send(notificationMail(details.email, details.language, presentNotification(details)));
+  try {
+    await context.mail.send(notificationMail(details.email, details.language, presentNotification(details)));
+  } catch (err) {
+    // No retry will help a mailbox that is gone.
+    if (!(err instanceof AddressRejected)) throw err;
+    context.log.warn({ err }, 'notification mail rejected');
+  }
 }

@@ -27,7 +27,7 @@ export function wordNotification(details: NotificationDetails): { title: string;
     untilDay: show(payload.expiresAt, 'day'),
     amount: payload.amountCents && currency ? formatMoney(payload.amountCents, currency, locale.code) : undefined,
     count: payload.credits,
-    context: payload.content,
+    context: kind === 'pass_granted' && payload.subscriptionId ? 'held' : payload.content,
   };
 
   const sentenceKeys = [

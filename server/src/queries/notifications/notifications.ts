@@ -4,13 +4,14 @@ import type { NewRow, Row } from '../../core/tables';
 
 type Inserted = Pick<Row<'notifications'>, 'id' | 'userId' | 'kind' | 'readAt'>;
 
-/** The rows travel as one parameter, since a statement takes only 65,535. */
+/** Leaves out deleted accounts. The rows travel as one parameter, since a statement takes only 65,535. */
 export async function insertNotifications(db: Database, notifications: NewRow<'notifications'>[]): Promise<Inserted[]> {
   const { rows } = await sql<Inserted>`
     insert into notifications (user_id, author_id, kind, payload, read_at, created_at)
     select * from jsonb_to_recordset(${JSON.stringify(notifications)}) as given (
       "userId" uuid, "authorId" uuid, kind text, payload jsonb, "readAt" timestamptz, "createdAt" timestamptz
     )
+    where (select deleted_at from users where id = given."userId") is null
     returning id, user_id, kind, read_at
   `.execute(db);
   return rows;

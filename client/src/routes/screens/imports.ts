@@ -1,4 +1,5 @@
+import { ImportScreen } from '../../screens/imports/ImportScreen';
 import type { Screens } from '../params';
 import type { ImportParams } from '../params/imports';
 
-export const importScreens: Partial<Screens<ImportParams>> = {};
+export const importScreens: Screens<ImportParams> = { Import: ImportScreen };

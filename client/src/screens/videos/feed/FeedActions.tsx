@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
+import { useShareLink } from '../../../core/share';
+import { useVideoTitle } from '../../../core/videoFacts';
 import { useLike, useSave } from '../../../hooks/reactions';
 import type { ColorToken } from '../../../theme/colors';
 import { MoreSheet } from './MoreSheet';
@@ -46,12 +48,14 @@ export const FeedActions = memo(function FeedActions({ video }: { video: Video }
   const { navigate } = useNavigation();
   const like = useLike(video);
   const save = useSave(video);
+  const share = useShareLink();
+  const title = useVideoTitle(video);
   const [showsMore, setShowsMore] = useState(false);
   const short = (count: number): string =>
     count < 10_000 ? String(count) : t('thousands', { amount: Math.floor(count / 1000) });
 
   return (
-    <View className="w-[52px] gap-1 rounded-full bg-scrim py-2">
+    <View className="w-[52px] rounded-full bg-scrim py-2">
       <Action
         icon="motion-play-outline"
         label={t('train')}
@@ -78,6 +82,11 @@ export const FeedActions = memo(function FeedActions({ video }: { video: Video }
         label={t('save')}
         isOn={save.isOn}
         onPress={save.toggle}
+      />
+      <Action
+        icon="share-outline"
+        label={t('share')}
+        onPress={() => share({ screen: 'Training', id: video.id, title })}
       />
       <Action icon="dots-horizontal" label={t('more')} onPress={() => setShowsMore(true)} />
       {showsMore && <MoreSheet video={video} onClose={() => setShowsMore(false)} />}

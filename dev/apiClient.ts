@@ -41,3 +41,11 @@ export class ApiClient {
     return fetch(this.baseUrl + path, { ...init, headers: { ...authorization, ...init.headers } });
   }
 }
+
+/** The body of a multipart route. */
+export function formWith(file: Uint8Array, fields: Record<string, string> = {}): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append('file', new Blob([new Uint8Array(file)]), 'upload');
+  return form;
+}

@@ -45,7 +45,7 @@ async function startServer(): Promise<DevServer> {
 
 async function main(): Promise<void> {
   const server = await startServer();
-  if (!(await findUserByEmail(server.context.db, TEST_LOGINS.moderator))) {
+  if (!(await findUserByEmail(server.context.db, TEST_LOGINS.dancer))) {
     console.log('Making demo studios, classes and clips. This happens once.');
     await seedDemo(server, `http://127.0.0.1:${port}`);
   }

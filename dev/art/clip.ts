@@ -18,6 +18,8 @@ const FPS = 30;
 const COUNTS = 32;
 const [WIDTH, HEIGHT] = [540, 960];
 
+export const countSecOf = ({ framesPerCount }: Choreography): number => framesPerCount / FPS;
+
 async function* frames({ look, framesPerCount, routine }: Choreography): AsyncGenerator<Buffer> {
   const drawn: Buffer[] = [];
   for (let frame = 0; frame < COUNTS * framesPerCount; frame++) {
@@ -41,7 +43,7 @@ function beat(countSec: number): string {
 export async function renderClip(choreography: Choreography, file: string): Promise<void> {
   const partial = `${file}.${process.pid}.partial`;
   const picture = `-f rawvideo -pix_fmt rgb24 -s ${WIDTH}x${HEIGHT} -r ${FPS} -i -`.split(' ');
-  const sound = ['-f', 'lavfi', '-i', beat(choreography.framesPerCount / FPS)];
+  const sound = ['-f', 'lavfi', '-i', beat(countSecOf(choreography))];
   const output = [...'-c:v libx264 -preset veryfast -crf 20 -pix_fmt yuv420p -f mp4 -y'.split(' '), partial];
 
   const ffmpeg = spawn('ffmpeg', ['-v', 'error', ...picture, ...sound, ...output], {

@@ -7,7 +7,8 @@ import type { Mailbox } from '../server/mailbox';
 
 export type Account = ApiClient & { id: string; email: string };
 
-const IN_BERLIN = { city: 'Berlin', lat: 52.52437, lng: 13.41053, timezone: 'Europe/Berlin' };
+export const TIMEZONE = 'Europe/Berlin';
+const IN_BERLIN = { city: 'Berlin', lat: 52.52437, lng: 13.41053, timezone: TIMEZONE };
 
 /** Signs up as a person does: by a mailed code, then the first-run steps. */
 export async function signUp(url: string, mailbox: Mailbox, email: string, profile: UserChanges): Promise<Account> {

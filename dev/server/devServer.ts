@@ -1,5 +1,6 @@
 import { registerEndpoints } from '@eightcount/server/src/api/app';
 import { readSettings } from '@eightcount/server/src/config/settings';
+import { jobs } from '@eightcount/server/src/jobs';
 import { createServer, type Server } from '@eightcount/server/src/server';
 import cors from '@fastify/cors';
 import { TEST_LOGINS } from '../logins';
@@ -41,4 +42,8 @@ export async function createDevServer(environment: Record<string, string | undef
       await mailbox.close();
     },
   };
+}
+
+export async function runRecurringJobs({ context }: Server): Promise<void> {
+  for (const job of jobs) if (job.everySec) await job.run(context, {});
 }

@@ -12,7 +12,7 @@ import { sql } from 'kysely';
 import { testRoutes } from '../routes';
 import { emptyBooks } from './billingProvider.fake';
 import { createDatabaseIfMissing, databaseUrl } from './databases';
-import { createDevServer, type DevServer } from './devServer';
+import { createDevServer, runRecurringJobs, type DevServer } from './devServer';
 import { freePort } from './freePort';
 
 export interface TestServer extends DevServer {
@@ -22,9 +22,10 @@ export interface TestServer extends DevServer {
   reset(): Promise<void>;
 }
 
-async function runJobs({ context, boss }: DevServer): Promise<void> {
+async function runJobs(server: DevServer): Promise<void> {
+  const { context, boss } = server;
   await sql`update pgboss.job set start_after = now() where state = 'retry'`.execute(context.db);
-  for (const job of jobs) if (job.everySec) await job.run(context, {});
+  await runRecurringJobs(server);
 
   let ran: number;
   do {

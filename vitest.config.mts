@@ -25,7 +25,15 @@ export default defineConfig({
           globalSetup: [...withDatabase.globalSetup, 'dev/tests/preview/export.ts'],
         },
       },
-      { test: { ...withDatabase, name: 'cluster', include: ['dev/tests/cluster/*.test.ts'] } },
+      {
+        test: {
+          ...withDatabase,
+          name: 'cluster',
+          include: ['dev/tests/cluster/*.test.ts'],
+          // The pinned S3 client runs on Node 20, and only announces that later ones won't.
+          env: { AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true' },
+        },
+      },
     ],
   },
 });

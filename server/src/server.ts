@@ -85,7 +85,10 @@ export async function createServer(settings: Settings, handedIn: HandedIn): Prom
     async stop() {
       // Closing the transport, and not the sockets, makes phones reconnect to another process.
       sockets.io.engine.close();
+      // A connection that is busy now would otherwise be kept alive for a minute after its reply.
+      const sweep = setInterval(() => api.server.closeIdleConnections(), 100);
       await Promise.all([api.close(), worker?.stop()]);
+      clearInterval(sweep);
       await sockets.close();
       await boss.stop({ graceful: false });
       context.mail.close();

@@ -50,13 +50,14 @@ function request<Body extends string | ArrayBuffer>(
   input: AnyInput = {},
   config?: AxiosRequestConfig,
 ): Promise<Body> {
-  const contentType = route.upload && { 'content-type': route.upload.contentType };
+  // Without a body, axios would call the request a form.
+  const contentType = input.body !== undefined && (route.upload?.contentType ?? 'application/json');
   return exchange<Body>((headers) =>
     http.request({
       method: route.method,
       url: pathOf(route, input),
       data: input.body,
-      headers: { ...headers, ...contentType },
+      headers: { ...headers, 'content-type': contentType },
       ...config,
     }),
   );

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type PgBoss from 'pg-boss';
 import type { Context } from '../core/context';
@@ -39,10 +40,21 @@ export async function runBatch(context: Context, boss: PgBoss, { queue, run }: J
  */
 export function startWorker(context: Context, boss: PgBoss, jobs: Job[]): Worker {
   const stopping = new AbortController();
+  setMaxListeners(jobs.length, stopping.signal);
 
-  async function repeat(step: () => Promise<number>): Promise<void> {
+  /** Gives how long to pause before the next turn. */
+  async function takeTurn(job: Job): Promise<number> {
+    if (!job.everySec) return (await runBatch(context, boss, job)) > 0 ? 0 : IDLE_MS;
+
+    // Every worker offers the job twice an interval, and the store keeps one offer from each interval.
+    await boss.send(job.queue.name, {}, { singletonSeconds: job.everySec, retryLimit: 0 });
+    await runBatch(context, boss, job);
+    return (job.everySec * 1000) / 2;
+  }
+
+  async function keepRunning(job: Job): Promise<void> {
     while (!stopping.signal.aborted) {
-      const pauseMs = await step().catch((err) => {
+      const pauseMs = await takeTurn(job).catch((err) => {
         context.log.warn({ err }, 'job store unreachable');
         return IDLE_MS;
       });
@@ -50,16 +62,7 @@ export function startWorker(context: Context, boss: PgBoss, jobs: Job[]): Worker
     }
   }
 
-  /** Every worker offers the job twice an interval, and the store keeps one offer from each interval. */
-  async function offer(name: string, everySec: number): Promise<number> {
-    await boss.send(name, {}, { singletonSeconds: everySec, retryLimit: 0 });
-    return (everySec * 1000) / 2;
-  }
-
-  const loops = [
-    ...jobs.map((job) => repeat(async () => ((await runBatch(context, boss, job)) > 0 ? 0 : IDLE_MS))),
-    ...jobs.flatMap(({ queue, everySec }) => (everySec ? [repeat(() => offer(queue.name, everySec))] : [])),
-  ];
+  const loops = jobs.map(keepRunning);
 
   return {
     async stop() {

@@ -1,7 +1,7 @@
 import { linkUrl } from '@eightcount/contract/links';
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { notificationAsync } from 'expo-haptics';
+import { requireNativeModule } from 'expo';
 import { bookFree, cancelBooking, joinWaitlist } from '../builders/bookings';
 import { aTicketAtTheDoor, goToMinute, rosterOf } from '../builders/door';
 import { notificationsOf } from '../builders/notifications';
@@ -13,8 +13,6 @@ import { openApp, setAirplaneMode } from '../support/app';
 import { showCode } from '../support/camera';
 import { findControl, findText, tap, type } from '../support/hands';
 import { phone } from '../support/phone';
-
-jest.mock('expo-haptics');
 
 /** A class that starts this minute, so that it is on today's dashboard at any time of day. */
 async function aClassToday(options = {}) {
@@ -38,7 +36,7 @@ test('the scanner tells each refusal apart, in words and by feel', async () => {
   async function expectVerdict(code, words, feel) {
     await showCode(code);
     expect(await findText(words)).toBeOnTheScreen();
-    expect(notificationAsync).toHaveBeenLastCalledWith(feel);
+    expect(requireNativeModule('ExpoHaptics').notificationAsync).toHaveBeenLastCalledWith(feel);
     await tap('Scan next');
   }
 

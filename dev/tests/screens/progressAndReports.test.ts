@@ -1,6 +1,6 @@
 import { linkUrl } from '@eightcount/contract/links';
 import { expect, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { bookByCard } from '../builders/bookings';
 import { aPerson } from '../builders/people';
 import { aNote, practise, timelineOf } from '../builders/progress';
@@ -10,6 +10,7 @@ import { aCreator, aReadyVideo } from '../builders/videos';
 import { closeApp, openApp, setAirplaneMode } from '../support/app';
 import { answerAlert, findControl, findText, pickDateOrTime, tap, type } from '../support/hands';
 import { phone } from '../support/phone';
+import { playFor } from '../support/video.fake';
 
 async function openProgress(dancer) {
   openApp({ as: dancer });
@@ -67,7 +68,8 @@ test('a note is deleted after a question', async () => {
 test('practice marked offline outlasts a restart, and is sent once', async () => {
   const [dancer, video] = [await aPerson(), await aReadyVideo(await aCreator())];
   openApp({ as: dancer, link: linkUrl('Training', video.id) });
-  await findControl('Mark practised');
+  await findControl('Pause');
+  act(() => playFor(2));
   setAirplaneMode(true);
   await tap('Mark practised');
   await closeApp();
@@ -88,7 +90,7 @@ test('a video in the timeline leads back to the Training Player', async () => {
 
   await tap('Loose legs');
 
-  expect(await findControl('Mark practised')).toBeOnTheScreen();
+  expect(await findText('Mark practised')).toBeOnTheScreen();
 });
 
 test('Insights show the takings, and rank classes by their no-shows', async () => {

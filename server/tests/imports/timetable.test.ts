@@ -76,7 +76,7 @@ test('every problem is listed with its line and cause', async () => {
   const result = await importLines(KRUMP, OVERLAPPING, TAP.replace(',Tap,', ',Knitting,'), TAP.replace(',8,', ',0,'));
 
   expect(linesOf(result)).toEqual([
-    '3: This clashes with line 2 in loft.',
+    '3: This clashes with line 2 in Loft.',
     expect.stringContaining('4: Style: “Knitting” is an unknown style.'),
     '5: Capacity: must be at least 1, and is 0.',
   ]);

@@ -13,8 +13,7 @@ interface Delivery {
 
 // Two queues, so that retrying for one service repeats nothing at the other.
 export const pushQueue = defineQueue<Delivery>('push-notification');
-// Mail servers turn a sender away who opens many connections at once.
-export const mailQueue = defineQueue<Delivery>('mail-notification', { batchSize: 20 });
+export const mailQueue = defineQueue<Delivery>('mail-notification');
 
 const MAILED_KINDS: NotificationKind[] = ['waitlist_offer', 'waitlist_promoted', 'session_cancelled', 'studio_closed'];
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { readCredits, readText } from './cells';
 import { dateReader } from './dates';
 import { cell, readRows, withoutRepeats, type Reading } from './rows';
-import { readTable } from './table';
+import { columnOf, readTable } from './table';
 
 export type ClientRow = Omit<ImportedClient, 'status'>;
 
@@ -30,7 +30,7 @@ export function readClients(file: Buffer): Reading<ClientRow> {
   table.headings.name ??= table.headings.lastName ?? table.headings.firstName;
   for (const { cells } of table.rows) cells.name = wholeName(cells);
 
-  const readDate = dateReader(table.rows.map(({ cells }) => cells.validUntil));
+  const readDate = dateReader(columnOf(table, 'validUntil'));
   const schema = z
     .object({
       name: cell(readText, newGrant.shape.clientName),

@@ -22,6 +22,7 @@ interface FileRow {
 }
 
 const HEADER_WITHIN_LINES = 50;
+const ROWS_OF_A_SPREADSHEET = 2 ** 20;
 const SEPARATORS = [',', ';', '\t'];
 
 const tidy = (cell = ''): string => cell.normalize().replace(/\s+/g, ' ').trim();
@@ -65,7 +66,8 @@ function parseRows(text: string, delimiter: string, firstLine: number, maxRows: 
     newline: '\n',
     step({ data: cells, errors }) {
       if (cells.some((cell) => cell.trim())) rows.push({ line, cells, hasBrokenQuote: errors.length > 0 });
-      if (rows.length > maxRows + 1) throw new Refusal('too_many_rows', { limit: maxRows });
+      if (rows.length > maxRows + 1 || line > ROWS_OF_A_SPREADSHEET)
+        throw new Refusal('too_many_rows', { limit: maxRows });
       line++;
     },
   });
@@ -112,4 +114,8 @@ export function readTable<Column extends string>(
     }
   }
   return table;
+}
+
+export function columnOf<Column extends string>({ rows }: Table<Column>, column: NoInfer<Column>): string[] {
+  return rows.map(({ cells }) => cells[column]);
 }

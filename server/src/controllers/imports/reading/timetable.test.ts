@@ -84,6 +84,12 @@ test.each([
   });
 });
 
+test('a room that is spelled in two ways gets one name', () => {
+  const { rows } = read(PLAIN.replace('Loft', 'salón'));
+
+  expect(rows.map(({ room }) => room)).toEqual(['Salón', 'Salón']);
+});
+
 test('a price in yen has no minor units', () => {
   expect(read(PLAIN.replace('17.50', '"¥1,500"'), 'JPY').rows[0]?.priceCents).toBe(1500);
 });

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { priceReader, readMinutes, readText, readWholeNumber } from './cells';
 import { Unreadable } from './problems';
 import { cell, readRows, withoutRepeats, type Reading } from './rows';
-import { readTable } from './table';
+import { columnOf, readTable } from './table';
 import { timeReader } from './times';
 import { levelNamed, styleNamed, weekdayNamed } from './words';
 
@@ -24,6 +24,17 @@ const COLUMNS = {
   teacher: 'Teacher, Lehrkraft, Lehrer, Lehrer:in, Instructor, Trainer, Trainer:in, Teacher email',
 };
 
+/** "studio 1" and "Studio 1" are one room, which gets the spelling with capitals. */
+function roomReader(column: string[]): (text: string) => string | null | Unreadable {
+  const spellings = new Map(
+    column
+      .filter((name) => name !== name.toLowerCase())
+      .reverse()
+      .map((name) => [name.toLowerCase(), name]),
+  );
+  return (text) => readText(spellings.get(text.toLowerCase()) ?? text) || null;
+}
+
 export function readTimetable(file: Buffer, currency: string): Reading<ClassRow> {
   const table = readTable(file, COLUMNS, MAX_IMPORT_ROWS.timetable);
   const rules = sessionFields.shape;
@@ -32,9 +43,9 @@ export function readTimetable(file: Buffer, currency: string): Reading<ClassRow>
     styleId: cell((text) => styleNamed(text) ?? new Unreadable('unknown_style')),
     level: cell((text) => levelNamed(text || 'open') ?? new Unreadable('unknown_level')),
     weekday: cell((text) => weekdayNamed(text) ?? new Unreadable('unknown_day')),
-    startTime: cell(timeReader(table.rows.map(({ cells }) => cells.startTime))),
+    startTime: cell(timeReader(columnOf(table, 'startTime'))),
     durationMin: cell(readMinutes, rules.durationMin),
-    room: cell((text) => readText(text) || null, roomFields.shape.name.nullable()),
+    room: cell(roomReader(columnOf(table, 'room')), roomFields.shape.name.nullable()),
     capacity: cell(readWholeNumber, rules.capacity),
     priceCents: cell(priceReader(currency)),
     teacher: cell((text) => readText(text) || null),
@@ -45,5 +56,5 @@ export function readTimetable(file: Buffer, currency: string): Reading<ClassRow>
     ['title', 'styleId', 'weekday', 'startTime', 'durationMin', 'capacity', 'priceCents'],
     schema,
   );
-  return withoutRepeats(reading, 'class_twice', (row) => `${row.weekday} ${row.startTime} ${row.room?.toLowerCase()}`);
+  return withoutRepeats(reading, 'class_twice', (row) => `${row.weekday} ${row.startTime} ${row.room}`);
 }

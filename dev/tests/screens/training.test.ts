@@ -2,7 +2,6 @@ import { progressRoutes } from '@eightcount/contract/routes/progress';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { aPerson } from '../builders/people';
@@ -12,6 +11,15 @@ import { closeApp, setAirplaneMode, setAppState } from '../support/app';
 import { answerAlert, findControl, findText, tap, type, waitUntilGone } from '../support/hands';
 import { phone } from '../support/phone';
 import { aVideoToTrain, openPlayer, watch } from '../support/player';
+
+const mockWakeLock = [];
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    jest.requireActual('react').useEffect(() => {
+      mockWakeLock.push('taken');
+      return () => mockWakeLock.push('released');
+    }, []),
+}));
 
 let creator, dancer, video;
 
@@ -51,22 +59,15 @@ test('the video pauses when another screen opens', async () => {
 });
 
 test('the screen stays awake while a loop runs for five minutes, and until it is paused', async () => {
-  const locks = new Set();
-  const keepAwake = requireNativeModule('ExpoKeepAwake');
-  jest.spyOn(keepAwake, 'activate').mockImplementation(async (tag) => locks.add(tag));
-  const release = jest
-    .spyOn(keepAwake, 'deactivate')
-    .mockClear()
-    .mockImplementation(async (tag) => locks.delete(tag));
   await open(12);
+  mockWakeLock.length = 0;
 
   await tap('Loop', 'Play');
   watch(300);
-  expect(locks.size).toBe(1);
-  expect(release).not.toHaveBeenCalled();
+  expect(mockWakeLock).toEqual(['taken']);
 
   await tap('Pause');
-  expect(locks.size).toBe(0);
+  expect(mockWakeLock).toEqual(['taken', 'released']);
 });
 
 test('the clock runs without redrawing the video or the controls', async () => {

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { FailureNotice } from '../../components/feedback/Notice';
 import { TextBox } from '../../components/inputs/TextBox';
 import { useDiscardGuard } from '../../core/confirm';
+import { showToast } from '../../core/toast';
 import { useAddComment } from '../../hooks/community';
 import { timecode } from '../training/timecode';
 
@@ -32,10 +33,12 @@ export function Composer({ videoId, label, atSec, replyToId, onPosted, inputRef 
   const { data: comment } = newComment.safeParse({ ...draft, replyToId, atSec: isPinned ? atSec : null });
   useDiscardGuard(() => draft.text.trim() !== '');
 
-  function reset(): void {
+  function finish(): void {
     setDraft(draftOf(''));
     setIsPinned(false);
     Keyboard.dismiss();
+    // In a long list, the new comment may land out of sight.
+    showToast({ title: t('comments.posted') });
     onPosted?.();
   }
 
@@ -71,7 +74,7 @@ export function Composer({ videoId, label, atSec, replyToId, onPosted, inputRef 
           color="accent-text"
           label={t('comments.post')}
           isDisabled={!comment || addComment.isPending}
-          onPress={() => comment && addComment.mutate(comment, { onSuccess: reset })}
+          onPress={() => comment && addComment.mutate(comment, { onSuccess: finish })}
         />
       </View>
     </>

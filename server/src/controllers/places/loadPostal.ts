@@ -9,7 +9,7 @@ export async function loadPostalFile(db: Database, file: string): Promise<number
   for await (const { country } of readPostalFile(file)) countries.add(country);
 
   return db.transaction().execute(async (transaction) => {
-    for (const country of countries) await deletePostcodesOf(transaction, country);
+    await deletePostcodesOf(transaction, [...countries]);
     return storePlaces(transaction, readPostalFile(file));
   });
 }

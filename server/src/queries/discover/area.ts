@@ -23,11 +23,13 @@ export interface Area extends Omit<AreaQuery, 'from' | 'to'> {
 
 const EARTH_DIAMETER_KM = 12_742;
 
-/** For a query on `studios`: the great-circle distance in kilometres, by the haversine formula. */
+/**
+ * For a query on `studios`: the great-circle distance in kilometres. This is the haversine formula in cosines, since
+ * PostgreSQL fails when the square of a tiny sine underflows.
+ */
 export function distanceFrom({ lat, lng }: Point): RawBuilder<number> {
   return sql<number>`${sql.lit(EARTH_DIAMETER_KM)} * asin(least(1, sqrt(
-    sin(radians(studios.lat - ${lat}) / 2) ^ 2
-    + cos(radians(${lat})) * cos(radians(studios.lat)) * sin(radians(studios.lng - ${lng}) / 2) ^ 2
+    (1 - cosd(studios.lat - ${lat}) + cosd(${lat}) * cosd(studios.lat) * (1 - cosd(studios.lng - ${lng}))) / 2
   )))`;
 }
 

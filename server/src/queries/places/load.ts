@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 import type { Row } from '../../core/tables';
+import { anyOf } from '../anyOf';
 
 export interface NewPlace extends Row<'places'> {
   cityNames: string[];
@@ -30,10 +31,14 @@ export async function insertPlaces(db: Database, places: NewPlace[]): Promise<vo
   `.execute(db);
 }
 
-export async function deletePostcodesOf(db: Database, country: string): Promise<void> {
+export async function deletePostcodesOf(db: Database, countries: string[]): Promise<void> {
   await db
     .with('gone', (query) =>
-      query.deleteFrom('places').where('country', '=', country).where('postcode', 'is not', null).returning('id'),
+      query
+        .deleteFrom('places')
+        .where('country', '=', anyOf(countries))
+        .where('postcode', 'is not', null)
+        .returning('id'),
     )
     .deleteFrom('placeSpellings')
     .where('placeId', 'in', (eb) => eb.selectFrom('gone').select('id'))

@@ -32,6 +32,11 @@ export function PlanCard({ plan, caution, onPress }: Props): ReactNode {
           <Text variant="strong">{format.money(plan.priceCents, plan.currency)}</Text>
         </View>
         <Text variant="detail">{words.terms(plan)}</Text>
+        {plan.credits !== null && plan.credits > 1 && (
+          <Text variant="detail">
+            {t('perSession', { price: format.money(Math.round(plan.priceCents / plan.credits), plan.currency) })}
+          </Text>
+        )}
         {caution ? <Badge tone="caution" label={caution} /> : null}
       </View>
       {onPress && <Icon name="chevron-right" color="ink-faint" />}

@@ -1,7 +1,6 @@
 import { addLocalDays } from '@eightcount/contract/rules/localDates';
 import { daysOf } from '@eightcount/contract/rules/passes';
 import type { NewClientPass } from '@eightcount/contract/schemas/clients';
-import type { Plan } from '@eightcount/contract/schemas/plans';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +25,9 @@ export function GrantFields({ studioId }: { studioId: string }): ReactNode {
   const name = useWatch({ control, name: 'name' });
   const plans = useStudioPlans(studioId).data?.items ?? [];
 
-  function fillInFrom(plan: Plan): void {
+  function fillInFrom(planId: string): void {
+    const plan = plans.find((each) => each.id === planId);
+    if (!plan) return;
     setValue('kind', plan.kind, AS_IF_TYPED);
     setValue('name', plan.name, AS_IF_TYPED);
     setValue('credits', plan.credits, AS_IF_TYPED);
@@ -40,7 +41,7 @@ export function GrantFields({ studioId }: { studioId: string }): ReactNode {
           label={t('fromPlan')}
           options={plans.map((plan) => ({ value: plan.id, label: plan.name }))}
           value={plans.find((plan) => plan.name === name)?.id}
-          onChange={(id) => plans.filter((plan) => plan.id === id).forEach(fillInFrom)}
+          onChange={fillInFrom}
         />
       )}
       <FormText control={control} name="name" label={t('name')} />

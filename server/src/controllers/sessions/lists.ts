@@ -9,7 +9,7 @@ import { findStudio } from '../../queries/studios/studios';
 import { boundsOf } from './dates';
 import { presentSession } from './present';
 
-export function toSessionPage(context: Context, rows: SessionDetails[], limit: number): Page<Session> {
+function toSessionPage(context: Context, rows: SessionDetails[], limit: number): Page<Session> {
   return toPage(
     rows,
     limit,

@@ -2,8 +2,8 @@ import type { Booking } from '@eightcount/contract/schemas/bookings';
 import type { Page } from '@eightcount/contract/schemas/common';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { compareAsc } from 'date-fns';
-import { useEffect } from 'react';
 import { bookingService } from '../services/bookings';
+import { useAllPages } from './allPages';
 import { keyOf, useData, usePagedData, type Data, type PagedData } from './serverData';
 
 const UPCOMING = { query: { when: 'upcoming', limit: 50 } } as const;
@@ -18,11 +18,7 @@ export function usePastTickets(): PagedData<Booking> {
 
 /** Loads every page of upcoming tickets unasked, so that each opens at a door with no signal. */
 export function useOfflineTickets(): void {
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useUpcomingTickets();
-
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
+  useAllPages(useUpcomingTickets());
 }
 
 const isFresh = (reply: Data<unknown>): boolean => reply.isFetchedAfterMount && !reply.isError;

@@ -5,22 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../components/feedback/Loaded';
 import { MenuGroup } from '../../components/menus/MenuGroup';
 import { ChoiceRow, LinkRow } from '../../components/menus/rows';
-import { useFormat } from '../../core/format';
-import { wallClock } from '../../core/wallClock';
+import { usePassWords } from '../../components/plans/usePassWords';
 import { useStudioPlans } from '../../hooks/plans';
 import type { PassOption, WaysToPay } from './useWaysToPay';
 
 function PassRow({ pass, isChosen, onPress }: { pass: PassOption; isChosen: boolean; onPress(): void }): ReactNode {
-  const { t } = useTranslation('bookings', { keyPrefix: 'pass' });
-  const date = useFormat().date(wallClock(pass.periodEnd, pass.utcOffsetMin));
-  const balance =
-    pass.creditsLeft === null ? t('unlimited', { date }) : t('credits', { count: pass.creditsLeft, date });
+  const { t } = useTranslation('bookings', { keyPrefix: 'passObstacle' });
+  const words = usePassWords();
 
   return (
     <ChoiceRow
       icon={pass.kind === 'membership' ? 'wallet-membership' : 'cards-outline'}
       label={pass.name}
-      detail={pass.obstacle ? t(pass.obstacle, { date }) : balance}
+      detail={
+        pass.obstacle
+          ? t(pass.obstacle, { date: words.endDate(pass) })
+          : `${words.balance(pass)} · ${words.ending(pass)}`
+      }
       isChosen={isChosen}
       isDisabled={pass.obstacle !== null}
       onPress={onPress}

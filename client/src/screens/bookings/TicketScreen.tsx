@@ -6,7 +6,8 @@ import { Button } from '../../components/buttons/Button';
 import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { Screen } from '../../components/layout/Screen';
 import { MenuGroup } from '../../components/menus/MenuGroup';
-import { InfoRow, LinkRow } from '../../components/menus/rows';
+import { LinkRow } from '../../components/menus/rows';
+import { openDirections } from '../../core/directions';
 import { useTicket } from '../../hooks/tickets';
 import type { ScreenProps } from '../../routes/params';
 import { CancelBooking } from './CancelBooking';
@@ -38,7 +39,12 @@ function Ticket({ booking, refresh }: { booking: Booking; refresh(): Promise<unk
       <PaymentFacts booking={booking} />
       {status === 'waitlisted' && <WaitlistTerms isFree={booking.priceCents === 0} />}
       <MenuGroup>
-        <InfoRow icon="map-marker-outline" label={session.studio.name} detail={session.studio.address} />
+        <LinkRow
+          icon="map-marker-outline"
+          label={t('ticket.directions')}
+          detail={session.studio.address}
+          onPress={() => openDirections(session.studio)}
+        />
         {status === 'confirmed' && (
           <LinkRow icon="calendar-plus" label={t('calendar.add')} onPress={() => addToCalendar(session)} />
         )}

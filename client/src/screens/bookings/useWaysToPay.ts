@@ -1,4 +1,4 @@
-import { bestPass, passObstacle, type PassObstacle } from '@eightcount/contract/rules/passes';
+import { bestPass, passObstacle, type PassObstacle, type PassState } from '@eightcount/contract/rules/passes';
 import type { Subscription } from '@eightcount/contract/schemas/plans';
 import type { Session } from '@eightcount/contract/schemas/sessions';
 import { useState } from 'react';
@@ -6,7 +6,7 @@ import type { Loadable } from '../../components/feedback/Loaded';
 import { useTakesCards } from '../../hooks/bookings';
 import { useSubscriptions } from '../../hooks/plans';
 
-export type PassOption = Omit<Subscription, 'periodEnd'> & { periodEnd: Date; obstacle: PassObstacle | null };
+export type PassOption = Subscription & { obstacle: PassObstacle | null };
 
 export interface WaysToPay {
   /** Usable ones first. */
@@ -18,10 +18,11 @@ export interface WaysToPay {
   pick(choice: string | null): void;
 }
 
+const stateOf = (pass: Subscription): PassState => ({ ...pass, periodEnd: new Date(pass.periodEnd) });
+
 function toOptions(subscriptions: Subscription[], startsAt: Date): PassOption[] {
   return subscriptions
-    .map((pass) => ({ ...pass, periodEnd: new Date(pass.periodEnd) }))
-    .map((pass) => ({ ...pass, obstacle: passObstacle(pass, startsAt) }))
+    .map((pass) => ({ ...pass, obstacle: passObstacle(stateOf(pass), startsAt) }))
     .sort((a, b) => Number(a.obstacle !== null) - Number(b.obstacle !== null));
 }
 
@@ -39,7 +40,8 @@ export function useWaysToPay(session: Session): WaysToPay {
     if (picked === 'card') return 'card';
 
     const pickedPass = options.find(({ id, obstacle }) => id === picked && obstacle === null);
-    return pickedPass ?? bestPass(options, startsAt) ?? (takesCards ? 'card' : null);
+    const states = options.map((option) => ({ ...stateOf(option), option }));
+    return pickedPass ?? bestPass(states, startsAt)?.option ?? (takesCards ? 'card' : null);
   }
 
   return { passes: { data: options, error, refetch }, takesCards, chosen: choose(), pick };

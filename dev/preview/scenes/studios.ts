@@ -46,7 +46,9 @@ export const studioScenes: Scene[] = [
       await shoot('studios-dashboard-menu');
       await tap('Studio details');
       await shoot('studios-details');
-      await tap('Back', 'Rooms');
+      await tap('Address and pin');
+      await shoot('studios-address');
+      await tap('Back', 'Back', 'Rooms');
       await shoot('studios-rooms');
       await tap('Add a room');
       await shoot('studios-room');
@@ -78,7 +80,10 @@ export const studioScenes: Scene[] = [
       await shoot('studios-schedule');
       await tap('Next week');
       await shoot('studios-schedule-next');
-      await page.locator('[aria-expanded]').nth(1).click();
+      await page
+        .getByRole('button', { name: /^Mo\D+\d+/ })
+        .first()
+        .click();
       await shoot('studios-schedule-day');
       await tap('New session');
       await shoot('studios-session-new');
@@ -110,12 +115,17 @@ export const studioScenes: Scene[] = [
     name: 'closures',
     as: 'owner',
     link: dashboard,
-    async play({ tap, shoot, demo }) {
+    async play({ tap, shoot, demo, page }) {
       const body = { firstDay: addLocalWeeks(today(), 12), lastDay: addLocalWeeks(today(), 13) };
       await demo.logins.owner.call(sessionRoutes.close, { params: { id: demo.studio.id }, body });
       await tap('Schedule', 'Closures');
       await shoot('studios-closures');
       await tap('New closure');
+      for (const [index, label] of ['First closed day', 'Last closed day'].entries()) {
+        await tap(label);
+        await page.locator('input[type=date]').fill(addLocalWeeks(today(demo.studio.utcOffsetMin), index));
+        await tap('OK');
+      }
       await shoot('studios-closure-new');
     },
   },

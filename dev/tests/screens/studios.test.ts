@@ -55,6 +55,16 @@ test('without a map, a studio opens at the phone’s position, in the currency t
   expect((await owner.call(studioRoutes.owned)).items).toMatchObject([{ lat: 52.5, lng: 13.44, currency: 'CHF' }]);
 });
 
+test('a new cancellation window shows among the studio’s details', async () => {
+  openDashboard(await aStudio({ cancelWindowHours: 12 }));
+  await tap('Studio details', 'Cancellation window');
+  await type('Cancellation window', '24');
+
+  await tap('Save');
+
+  expect(await findText('Free until 24 hours before')).toBeOnTheScreen();
+});
+
 test('the dashboard follows how full today’s session is', async () => {
   const studio = await aStudioAtNoon();
   const session = await aSession(studio, { startsInHours: 3, capacity: 10, priceCents: 0 });

@@ -13,8 +13,8 @@ export const SLOT_COLORS = {
   cancelled: 'bg-slot-cancelled',
 } as const;
 
-const LINE_HEIGHT = 14;
-const PADDING = 8;
+const LINE_HEIGHT = 15;
+const PADDING = 6;
 
 function slotOf({ status, isMoved, kind }: GridSession): keyof typeof SLOT_COLORS {
   if (status === 'cancelled') return 'cancelled';
@@ -33,38 +33,43 @@ interface SessionBlockProps {
 export function SessionBlock({ session, height, width, onPress }: SessionBlockProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { title, roomName } = session;
   const slot = slotOf(session);
   const start = localStartOf(session);
   const state = (slot === 'cancelled' || slot === 'moved') && t(slot);
   const isSliver = width === 'sliver';
-  const lines = Math.floor((height - PADDING) / LINE_HEIGHT) - (width === 'wide' ? 1 : 0);
+
+  // In a column each word has its own line, since wrapping would break a long one in the middle.
+  const lines = { sliver: [title], column: title.split(/\s+/), wide: [title, format.time(start), state, roomName] }[
+    width
+  ]
+    .filter(Boolean)
+    .slice(0, Math.floor((height - PADDING) / LINE_HEIGHT));
 
   return (
     <Pressable
       role="button"
-      aria-label={[session.title, format.dayAndTime(start), state].filter(Boolean).join(', ')}
+      aria-label={[title, format.dayAndTime(start), state].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       className={`flex-1 overflow-hidden rounded-md border border-glass active:opacity-70 ${SLOT_COLORS[slot]} ${isSliver ? 'items-center justify-center' : ''}`}
     >
       <View
-        className={width === 'wide' ? 'px-2 py-0.5' : 'p-px'}
+        className={width === 'wide' ? 'px-2 py-1' : 'p-px'}
         style={isSliver && { width: height - PADDING, transform: [{ rotate: '90deg' }] }}
       >
-        <Text
-          variant="caption"
-          color="white"
-          numberOfLines={isSliver ? 1 : lines}
-          maxFontSizeMultiplier={1.2}
-          className={slot === 'cancelled' ? 'line-through' : ''}
-          style={{ fontSize: width === 'wide' ? 13 : 11, lineHeight: LINE_HEIGHT }}
-        >
-          {session.title}
-        </Text>
-        {width === 'wide' && (
-          <Text variant="caption" color="white" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {[format.time(start), state].filter(Boolean).join(' · ')}
+        {lines.map((line, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            color="white"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            className={slot === 'cancelled' && line !== state ? 'line-through' : ''}
+            style={{ fontSize: width === 'wide' && index === 0 ? 13 : 11, lineHeight: LINE_HEIGHT }}
+          >
+            {line}
           </Text>
-        )}
+        ))}
       </View>
     </Pressable>
   );

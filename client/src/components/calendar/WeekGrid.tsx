@@ -14,6 +14,7 @@ import { DayHeading, WeekSwitcher } from './WeekHeader';
 const USUAL_HOURS = { first: 8, last: 23 };
 const MAX_LANES = { week: 2, day: 4 };
 const HOUR_GUTTER = 38;
+const LEAD_IN_MIN = 180;
 const SWIPE_DISTANCE = 60;
 
 interface Props<Item> extends GridCallbacks<Item> {
@@ -37,6 +38,13 @@ function layOutDays<Item extends GridSession>(
 
   const maxLanes = days.length === 1 ? MAX_LANES.day : MAX_LANES.week;
   return [...byDay].map(([day, ofDay]) => ({ day, blocks: layOutDay(ofDay, maxLanes) }));
+}
+
+/** A little before the middle block, so that one Sunday morning doesn't push a week of evenings out of sight. */
+function busyStretchStart(blocks: Block<GridSession>[]): number | undefined {
+  const starts = blocks.map(({ start }) => start).sort((a, b) => a - b);
+  const middle = starts[Math.floor((starts.length - 1) / 2)] ?? 0;
+  return starts.find((start) => start >= middle - LEAD_IN_MIN);
 }
 
 function HourLines({ hours }: { hours: number[] }): ReactNode {
@@ -70,19 +78,19 @@ export function WeekGrid<Item extends GridSession>(props: Props<Item>): ReactNod
   );
 
   const blocks = columns.flatMap((column) => column.blocks);
-  const earliest = Math.min(...blocks.map(({ start }) => start));
-  const firstHour = Math.min(USUAL_HOURS.first, Math.floor(earliest / 60));
+  const firstHour = Math.min(USUAL_HOURS.first, ...blocks.map(({ start }) => Math.floor(start / 60)));
   // A night that runs past midnight stays in the column of the day when it began.
   const lastHour = Math.max(USUAL_HOURS.last, ...blocks.map(({ end }) => Math.ceil(end / 60)));
   const hours = Array.from({ length: lastHour - firstHour }, (_, index) => firstHour + index);
 
-  const firstBlockTop = blocks.length > 0 ? heightOf(earliest - firstHour * 60) : null;
+  const topMinute = openedDay ? blocks[0]?.start : busyStretchStart(blocks);
+  const scrollTop = topMinute === undefined ? null : heightOf(topMinute - firstHour * 60);
   useEffect(() => {
-    if (firstBlockTop === null) return;
+    if (scrollTop === null) return;
     // By the next frame the hours are laid out, and there is something to scroll.
-    const frame = requestAnimationFrame(() => scroller.current?.scrollTo({ y: firstBlockTop, animated: false }));
+    const frame = requestAnimationFrame(() => scroller.current?.scrollTo({ y: scrollTop, animated: false }));
     return () => cancelAnimationFrame(frame);
-  }, [firstBlockTop]);
+  }, [scrollTop]);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)

@@ -5,7 +5,7 @@ import { localStartOf, timeOf } from '../../core/wallClock';
 export type GridSession = Pick<
   Session,
   'id' | 'title' | 'startsAt' | 'utcOffsetMin' | 'durationMin' | 'kind' | 'status' | 'isMoved'
->;
+> & { roomName?: string | null };
 
 /** In minutes since midnight. */
 interface Stretch<Item> {

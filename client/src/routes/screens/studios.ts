@@ -1,4 +1,5 @@
 import { DashboardScreen } from '../../screens/studios/DashboardScreen';
+import { EditStudioScreen } from '../../screens/studios/EditStudioScreen';
 import { InviteTeacherScreen } from '../../screens/studios/InviteTeacherScreen';
 import { NewStudioScreen } from '../../screens/studios/NewStudioScreen';
 import { RoomScreen } from '../../screens/studios/RoomScreen';
@@ -12,6 +13,7 @@ import type { StudioParams } from '../params/studios';
 
 export const studioScreens: Screens<StudioParams> = {
   Dashboard: DashboardScreen,
+  EditStudio: EditStudioScreen,
   InviteTeacher: InviteTeacherScreen,
   NewStudio: NewStudioScreen,
   Room: RoomScreen,

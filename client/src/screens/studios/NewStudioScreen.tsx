@@ -1,11 +1,12 @@
 import { DEFAULT_CANCEL_WINDOW_HOURS, studioFields, type NewStudio } from '@eightcount/contract/schemas/studios';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { useSchemaForm } from '../../core/form';
 import { useOpenStudio } from '../../hooks/studios';
 import type { ScreenProps } from '../../routes/params';
-import { StudioFields } from './StudioFields';
+import { PlaceFields, ProfileFields, RegionFields, WindowField } from './fields';
 
 export function NewStudioScreen({ navigation }: ScreenProps<'NewStudio'>): ReactNode {
   const { t } = useTranslation('studios');
@@ -18,6 +19,7 @@ export function NewStudioScreen({ navigation }: ScreenProps<'NewStudio'>): React
     currency: '',
     cancelWindowHours: DEFAULT_CANCEL_WINDOW_HOURS,
   });
+  const hasCity = useWatch({ control: form.control, name: 'timezone' }) !== '';
 
   async function save(values: NewStudio): Promise<void> {
     const { id } = await open.mutateAsync(values);
@@ -26,7 +28,10 @@ export function NewStudioScreen({ navigation }: ScreenProps<'NewStudio'>): React
 
   return (
     <FormScreen title={t('new.title')} form={form} submitLabel={t('new.submit')} onSubmit={save}>
-      <StudioFields isNew form={form} />
+      <ProfileFields form={form} />
+      <PlaceFields isNew form={form} />
+      {hasCity && <RegionFields form={form} />}
+      <WindowField form={form} />
     </FormScreen>
   );
 }

@@ -1,21 +1,21 @@
-import { studioFields, type NewStudio, type Studio } from '@eightcount/contract/schemas/studios';
-import { useNavigation } from '@react-navigation/native';
+import type { Studio } from '@eightcount/contract/schemas/studios';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
-import { FormScreen } from '../../components/layout/FormScreen';
-import { LoadedScreen } from '../../components/layout/LoadedScreen';
+import { Loaded } from '../../components/feedback/Loaded';
+import { Screen } from '../../components/layout/Screen';
+import { MenuGroup } from '../../components/menus/MenuGroup';
+import { LinkRow } from '../../components/menus/rows';
 import { Picture } from '../../components/pictures/Picture';
 import { Icon } from '../../components/text/Icon';
 import { useConfirm } from '../../core/confirm';
-import { useSchemaForm } from '../../core/form';
-import { showFailure, showToast } from '../../core/toast';
-import { useSetStudioPicture, useStudio, useUpdateStudio } from '../../hooks/studios';
+import { showFailure } from '../../core/toast';
+import { useSetStudioPicture, useStudio } from '../../hooks/studios';
 import { usePorts } from '../../providers/ports';
 import type { ScreenProps } from '../../routes/params';
-import { StudioFields } from './StudioFields';
+import { nameOfZone } from './fields';
 
 function StudioPicture({ studio: { id, pictureUrl } }: { studio: Studio }): ReactNode {
   const { t } = useTranslation('studios');
@@ -55,31 +55,39 @@ function StudioPicture({ studio: { id, pictureUrl } }: { studio: Studio }): Reac
   );
 }
 
-function StudioDetailsForm({ studio }: { studio: Studio }): ReactNode {
-  const { t } = useTranslation(['studios', 'common']);
-  const navigation = useNavigation();
-  const update = useUpdateStudio(studio.id);
-  const form = useSchemaForm(studioFields, studio);
+export function StudioDetailsScreen({ navigation, route }: ScreenProps<'StudioDetails'>): ReactNode {
+  const { t } = useTranslation('studios');
+  const { studioId } = route.params;
+  const studioData = useStudio(studioId);
 
-  async function save(values: NewStudio): Promise<void> {
-    await update.mutateAsync(values);
-    showToast({ title: t('common:saved') });
-    navigation.goBack();
+  function renderDetails(studio: Studio): ReactNode {
+    const rows = [
+      { part: 'profile', icon: 'text-box-outline', detail: studio.name },
+      { part: 'place', icon: 'map-marker-outline', detail: studio.address },
+      { part: 'window', icon: 'timer-sand', detail: t('details.hoursBefore', { count: studio.cancelWindowHours }) },
+      { part: 'region', icon: 'earth', detail: `${nameOfZone(studio.timezone)} · ${studio.currency}` },
+    ] as const;
+
+    return (
+      <>
+        <StudioPicture studio={studio} />
+        <MenuGroup>
+          {rows.map(({ part, ...row }) => (
+            <LinkRow
+              key={part}
+              {...row}
+              label={t(`details.${part}`)}
+              onPress={() => navigation.navigate('EditStudio', { studioId, part })}
+            />
+          ))}
+        </MenuGroup>
+      </>
+    );
   }
 
   return (
-    <FormScreen title={t('details.title')} form={form} submitLabel={t('common:save')} onSubmit={save}>
-      <StudioPicture studio={studio} />
-      <StudioFields form={form} />
-    </FormScreen>
-  );
-}
-
-export function StudioDetailsScreen({ route }: ScreenProps<'StudioDetails'>): ReactNode {
-  const { t } = useTranslation('studios');
-  return (
-    <LoadedScreen title={t('details.title')} from={useStudio(route.params.studioId)}>
-      {(studio) => <StudioDetailsForm studio={studio} />}
-    </LoadedScreen>
+    <Screen title={t('details.title')} onRefresh={studioData.refetch}>
+      <Loaded from={studioData}>{renderDetails}</Loaded>
+    </Screen>
   );
 }

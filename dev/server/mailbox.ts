@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import type { ReceivedMail } from '../routes';
+import { signInCodeIn, type ReceivedMail } from '../routes';
 
 export interface Mailbox {
   url: string;
@@ -42,4 +42,8 @@ export async function startMailbox(): Promise<Mailbox> {
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
   return mailbox;
+}
+
+export function newestCodeTo({ mails }: Mailbox, email: string): string {
+  return signInCodeIn(mails.findLast((mail) => mail.to === email && signInCodeIn(mail))) ?? '';
 }

@@ -46,7 +46,9 @@ export async function startProcess(sibling: DevServer, { part, billing, settings
     serialization: 'advanced',
     silent: true,
   });
-  const exit = once(child, 'close');
+  const kill = (): boolean => child.kill('SIGKILL');
+  process.once('exit', kill);
+  const exit = once(child, 'close').finally(() => process.off('exit', kill));
 
   child.on('message', async ({ id, method, argument }: BillingCall) => {
     const answer = await billing?.[method](argument).then(

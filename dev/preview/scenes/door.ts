@@ -1,6 +1,5 @@
 import { linkPath } from '@eightcount/contract/links';
 import { bookingRoutes } from '@eightcount/contract/routes/bookings';
-import { clientRoutes } from '@eightcount/contract/routes/clients';
 import { doorRoutes } from '@eightcount/contract/routes/door';
 import type { Booking } from '@eightcount/contract/schemas/bookings';
 import type { Demo } from '../../demo/seed';
@@ -49,21 +48,16 @@ export const doorScenes: Scene[] = [
     name: 'walk-in',
     as: 'owner',
     link: toDashboard,
-    async play({ tap, type, shoot, demo }) {
-      const { sessionId } = await ticketFor('Afro Sunday', demo);
-      const { owner } = demo.logins;
-      const roster = await owner.call(doorRoutes.roster, { params: { id: sessionId } });
-      const clients = await owner.call(clientRoutes.list, { params: { id: demo.studio.id }, query: {} });
-      const walkIn = clients.items.findLast(({ id }) => !roster.items.some(({ userId }) => userId === id));
-
-      await tap('Clients');
-      await type('Search clients', 'Dana');
-      await tap('Dana Okafor', 'Afro Sunday');
+    async play({ tap, type, shoot, demo, page }) {
+      const workshop = demo.sessions.find(({ kind }) => kind === 'workshop');
+      await tap('Clients', 'Mila Novak', workshop?.title ?? '');
       await shoot('door-roster-early');
+      await page.mouse.wheel(0, 2000);
+      await shoot('door-roster-waitlist');
       await tap('Add a walk-in');
       await shoot('door-walk-in');
-      await type('Find a client', walkIn?.displayName ?? '');
-      await tap(walkIn?.displayName ?? '');
+      await type('Find a client', 'Dana');
+      await tap('Dana Okafor');
       await shoot('door-walk-in-pass');
     },
   },

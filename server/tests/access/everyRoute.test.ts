@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { doorRoutes } from '@eightcount/contract/routes/door';
+import { studioRoutes } from '@eightcount/contract/routes/studios';
 import { ApiClient } from '@eightcount/dev/apiClient';
 import { aModerator } from '@eightcount/dev/tests/builders/community';
 import { aPerson, aVisitor } from '@eightcount/dev/tests/builders/people';
 import { aSession, aStudio, aTeacherAt } from '@eightcount/dev/tests/builders/studios';
-import { studioRoutes } from '@eightcount/contract/routes/studios';
 import { expect, test } from 'vitest';
 import { endpoints } from '../../src/api/endpoints';
 import { server } from '../support/server';
@@ -42,6 +43,9 @@ const studioAndSessionRoutes = routes.filter(
 );
 const moderatorRoutes = routes.filter(({ path, access }) => path.startsWith('/moderation') || access === 'moderator');
 
+// Most routes turn a caller away before they read the body. A teacher's right to check in is looked up after it.
+const BODIES = new Map([[doorRoutes.checkIn, new Blob(['{"qrToken": "any"}'], { type: 'application/json' })]]);
+
 /** The routes that don't turn the caller away with `refusalStatus`. */
 async function routesOpenTo(caller, tried, refusalStatus, { studio, session } = {}) {
   const open = [];
@@ -50,7 +54,7 @@ async function routesOpenTo(caller, tried, refusalStatus, { studio, session } = 
       .replace(/^\/studios\/:\w+/, `/studios/${studio?.id ?? ':id'}`)
       .replace(/^\/sessions\/:\w+/, `/sessions/${session?.id ?? ':id'}`)
       .replace(/:\w+/g, () => randomUUID());
-    const response = await caller.fetch(path, { method: route.method });
+    const response = await caller.fetch(path, { method: route.method, body: BODIES.get(route) });
     await response.arrayBuffer();
     if (response.status !== refusalStatus) open.push(route);
   }

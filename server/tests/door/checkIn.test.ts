@@ -83,6 +83,15 @@ test("a ticket for another of the studio's sessions is refused, naming that sess
   });
 });
 
+test('a ticket for next week is not offered for check-in there', async () => {
+  const { studio, owner, session, dancer } = await aTicketAtTheDoor(await aStudio());
+  const forNextWeek = await bookFree(dancer, await aSession(studio, { startsInHours: 216, priceCents: 0 }));
+
+  const refusal = await scan(owner, session, forNextWeek.qrToken).catch((error) => error);
+
+  expect(Object.keys(refusal.details)).toEqual(['title', 'localStart']);
+});
+
 test("another studio's ticket is refused without a word about it", async () => {
   const { ticket } = await aTicketAtTheDoor(await aStudio());
   const rival = await aStudio();

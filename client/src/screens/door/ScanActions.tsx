@@ -11,11 +11,10 @@ import type { Scanner, ScanResult } from './useScanner';
 interface Props {
   scanner: Scanner;
   result: ScanResult;
-  isOwner: boolean;
 }
 
 /** The one thing that staff can do about a result, if there is any. */
-function useRemedy({ scanner, result: { scan, entry, error }, isOwner }: Props): ButtonProps | null {
+function useRemedy({ scanner, result: { scan, entry, error } }: Props): ButtonProps | null {
   const { t } = useTranslation(['door', 'common']);
   const undo = useToggleCheckIn();
   const otherSessionId = detailOf(error, 'sessionId');
@@ -32,7 +31,7 @@ function useRemedy({ scanner, result: { scan, entry, error }, isOwner }: Props):
       onPress: () => undo.mutate(entry, { onSuccess: onUndone }),
     };
   }
-  if (otherSessionId && isOwner) {
+  if (otherSessionId) {
     return { label: t('scan.checkInThere'), onPress: () => scanner.check({ ...scan, sessionId: otherSessionId }) };
   }
   return isPassing(error) ? { label: t('common:retry'), onPress: () => scanner.check(scan) } : null;

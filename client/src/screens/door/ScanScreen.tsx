@@ -19,7 +19,7 @@ export function ScanScreen({ route: { params }, navigation }: ScreenProps<'Scan'
   const { result } = scanner;
 
   const footer = result ? (
-    <ScanActions scanner={scanner} result={result} isOwner={roster?.isOwner ?? false} />
+    <ScanActions scanner={scanner} result={result} />
   ) : (
     <Button
       kind="quiet"

@@ -25,13 +25,14 @@ import { WalkInSheet } from './WalkInSheet';
 function Candidate({ client, isBooked, onPress }: { client: Client; isBooked: boolean; onPress(): void }): ReactNode {
   const { t } = useTranslation('door');
   const words = usePassWords();
+  const balances = client.passes.filter((pass) => pass.creditsLeft !== 0).map(words.balance);
 
   return (
     <Card onPress={isBooked ? undefined : onPress} className="flex-row items-center gap-3 p-3">
       <Avatar name={client.displayName} url={client.avatarUrl} />
       <View className="flex-1">
         <Text variant="strong">{client.displayName}</Text>
-        <Text variant="detail">{client.passes.map(words.balance).join(' · ') || t('walkIn.withoutPass')}</Text>
+        <Text variant="detail">{balances.join(' · ') || t('walkIn.withoutPass')}</Text>
       </View>
       {isBooked ? <Badge label={t('status.confirmed')} /> : <Icon name="plus-circle-outline" size={28} />}
     </Card>

@@ -47,12 +47,14 @@ export function ProgressOverview({ summary }: { summary: ProgressSummary }): Rea
           ]}
         />
       </Card>
-      <Card>
-        <Text variant="strong" role="heading">
-          {t('classesAWeek')}
-        </Text>
-        <BarChart bars={bars} />
-      </Card>
+      {summary.classesAttended > 0 && (
+        <Card>
+          <Text variant="strong" role="heading">
+            {t('classesAWeek')}
+          </Text>
+          <BarChart bars={bars} />
+        </Card>
+      )}
     </>
   );
 }

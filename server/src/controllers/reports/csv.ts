@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { toDecimal } from '@eightcount/contract/rules/money';
 import type { Separator } from '@eightcount/contract/schemas/reports';
 import Papa from 'papaparse';
@@ -10,9 +11,17 @@ export interface Table {
   rows: Cell[][];
 }
 
-export function tableOf<Row>(rows: Row[], columns: Record<string, (row: Row) => Cell>): Table {
+const ROWS_AT_A_TIME = 200;
+
+export async function tableOf<Line>(lines: Line[], columns: Record<string, (line: Line) => Cell>): Promise<Table> {
   const readers = Object.values(columns);
-  return { columns: Object.keys(columns), rows: rows.map((row) => readers.map((read) => read(row))) };
+  const rows: Cell[][] = [];
+  for (const line of lines) {
+    rows.push(readers.map((read) => read(line)));
+    // A year of bookings must not hold up the requests of someone's door.
+    if (rows.length % ROWS_AT_A_TIME === 0) await setImmediate();
+  }
+  return { columns: Object.keys(columns), rows };
 }
 
 const DIALECTS = {

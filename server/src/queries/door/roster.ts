@@ -18,6 +18,7 @@ function selectRosterRows(db: Database) {
       'sessions.studioId',
       'sessions.title',
       'sessions.startsAt',
+      'sessions.durationMin',
       'users.displayName',
       'users.avatarKey',
       isNewcomer(sql.ref('sessions.studioId'), sql.ref('sessions.startsAt')).as('isFirstTimer'),

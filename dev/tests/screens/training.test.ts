@@ -29,7 +29,7 @@ beforeEach(async () => {
 });
 
 const open = (atSec?) => openPlayer(video, { as: dancer, atSec });
-const slider = (name) => screen.getByRole('slider', { name });
+const slider = (name) => screen.getByRole('adjustable', { name });
 
 test('a loop from 9.2 s to 11.2 s restarts at 9.2 s', async () => {
   const player = await open(9.2);

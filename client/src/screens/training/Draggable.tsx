@@ -33,7 +33,8 @@ export function Draggable({ label, value, style, onDrag, onAdjust, children }: P
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no trait, and VoiceOver could not move it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={value}
         accessibilityActions={ADJUSTMENTS}

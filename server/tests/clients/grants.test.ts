@@ -1,4 +1,6 @@
+import { accountRoutes } from '@eightcount/contract/routes/account';
 import { clientRoutes } from '@eightcount/contract/routes/clients';
+import { deleteAccount } from '@eightcount/dev/tests/builders/account';
 import { bookWithCredit } from '@eightcount/dev/tests/builders/bookings';
 import { acceptGrant, clientsOf, grantToAddress } from '@eightcount/dev/tests/builders/clients';
 import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
@@ -136,6 +138,22 @@ test('a grant whose last day has passed is neither offered nor accepted', async 
 
   expect(await offersTo(ana)).toEqual([]);
   await expect(acceptGrant(ana, grant)).rejects.toMatchObject({ code: 'pass_ended' });
+});
+
+test("a grant is gone as soon as the studio's owner deletes their account", async () => {
+  const { studio, ana } = await aWaitingGrant();
+
+  await studio.owner.call(accountRoutes.delete);
+
+  expect(await offersTo(ana)).toEqual([]);
+});
+
+test("a deleted account's address signs up again with no grant waiting", async () => {
+  const { ana } = await aWaitingGrant();
+
+  await deleteAccount(ana);
+
+  expect(await offersTo(await aPerson({ email: ana.email }))).toEqual([]);
 });
 
 test('waiting grants are searched by the name that was typed', async () => {

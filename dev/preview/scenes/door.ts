@@ -36,8 +36,16 @@ export const doorScenes: Scene[] = [
         await tap('Scan next');
       }
 
+      const newcomer = demo.logins.moderator;
+      const hold = await newcomer.call(bookingRoutes.book, {
+        params: { id: ticket.sessionId },
+        body: { payMethod: 'card' },
+      });
       await tap('Tick the list instead');
       await shoot('door-roster');
+      await type('Find a name', 'mi');
+      await shoot('door-roster-search');
+      await newcomer.call(bookingRoutes.cancel, { params: { id: hold.id }, body: {} });
       await demo.logins.owner.call(doorRoutes.undoCheckIn, { params: { id: ticket.sessionId, bookingId: ticket.id } });
       await tap('Message attendees');
       await type('Message', 'We are in the small room tonight.');

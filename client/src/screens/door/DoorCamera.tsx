@@ -42,7 +42,9 @@ export function DoorCamera({ onCode, children }: { onCode(code: string): void; c
       <View pointerEvents="none" className="flex-1 items-center justify-center overflow-hidden">
         <View className="aspect-square h-3/4 max-h-56 rounded-3xl border-4 border-white" />
       </View>
-      <View className="p-2">{children}</View>
+      <ScrollView className="grow-0" contentContainerClassName="p-2" bounces={false}>
+        {children}
+      </ScrollView>
     </View>
   );
 }

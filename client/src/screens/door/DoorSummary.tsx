@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Meter } from '../../components/charts/Meter';
 import { Card } from '../../components/layout/Card';
-import { SessionBadges } from '../../components/sessions/SessionBadges';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../core/format';
 import { localStartOf } from '../../core/wallClock';
 import { ticketsIn } from './rosterLines';
 
 /** Which session this is, and how many of its dancers have come. */
-export function DoorSummary({ roster: { session, items } }: { roster: Roster }): ReactNode {
+export function DoorSummary({ roster: { session, items }, badges }: { roster: Roster; badges?: ReactNode }): ReactNode {
   const { t } = useTranslation('door');
   const format = useFormat();
   const booked = ticketsIn(items).length;
@@ -33,7 +32,7 @@ export function DoorSummary({ roster: { session, items } }: { roster: Roster }):
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {booked > 0 && <Text variant="label">{t('roster.checkedIn', { attended, booked })}</Text>}
-        <SessionBadges session={session} />
+        {badges}
       </View>
       {booked > 0 && <Meter share={attended / booked} tone="done" />}
     </Card>

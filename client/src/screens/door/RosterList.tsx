@@ -8,6 +8,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { PullToRefresh } from '../../components/feedback/PullToRefresh';
 import { SearchBox } from '../../components/inputs/TextBox';
 import { GUTTER } from '../../components/layout/Screen';
+import { SessionBadges } from '../../components/sessions/SessionBadges';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../core/format';
 import { DoorSummary } from './DoorSummary';
@@ -50,7 +51,7 @@ export function RosterList({ roster, refresh }: { roster: Roster; refresh(): Pro
       ListHeaderComponent={
         <View className="gap-3">
           {/* While searching, the matches need the room above the keyboard. */}
-          {typed === '' && <DoorSummary roster={roster} />}
+          {typed === '' && <DoorSummary roster={roster} badges={<SessionBadges session={roster.session} />} />}
           {roster.whyListIsClosed && roster.items.length > 0 && <Notice text={t(`errors.${roster.whyListIsClosed}`)} />}
           {isSearchable && <SearchBox label={t('roster.search')} value={typed} onChangeText={setTyped} />}
         </View>

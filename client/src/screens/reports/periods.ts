@@ -1,10 +1,9 @@
 import { addLocalDays, mondayOf } from '@eightcount/contract/rules/localDates';
+import { addLocalMonths, monthOf } from '@eightcount/contract/rules/months';
 import type { DateRange } from '@eightcount/contract/schemas/reports';
 
 function firstOfMonth(day: string, monthsBack: number): string {
-  const first = new Date(`${day.slice(0, 7)}-01`);
-  first.setUTCMonth(first.getUTCMonth() - monthsBack);
-  return first.toISOString().slice(0, 10);
+  return `${addLocalMonths(monthOf(day), -monthsBack)}-01`;
 }
 
 /** Each takes today on the studio's calendar. The running week or month counts as one. */

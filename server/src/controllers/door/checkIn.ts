@@ -1,4 +1,9 @@
-import { whyListIsClosed, whyScanningIsClosed, whyTicketIsRefused } from '@eightcount/contract/rules/checkIn';
+import {
+  whyListIsClosed,
+  whyScanningIsClosed,
+  whyTicketIsRefused,
+  type DoorRole,
+} from '@eightcount/contract/rules/checkIn';
 import type { ErrorDetails } from '@eightcount/contract/schemas/common';
 import type { CheckInRequest, RosterEntry } from '@eightcount/contract/schemas/door';
 import type { Context } from '../../core/context';

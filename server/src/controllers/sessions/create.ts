@@ -49,14 +49,17 @@ async function addSeries(tx: Transaction, studio: StudioRow, request: Request): 
   return insertSessions(tx.db, dates);
 }
 
-export function scheduleSession(context: Context, studioId: string, newSession: NewSession): Promise<Page<Session>> {
+/** Gives the ids of the dates made. Lock the studio first, and index its titles afterwards. */
+export async function addSessions(tx: Transaction, studio: StudioRow, newSession: NewSession): Promise<string[]> {
   const request = { ...newSession, teacherId: newSession.teacherId ?? null, roomId: newSession.roomId ?? null };
+  requireFuture(tx, studio, request.localStart);
+  await admitTeacherAndRoom(tx, studio, request);
+  return request.repeatsWeekly ? addSeries(tx, studio, request) : addOneOff(tx, studio, request);
+}
 
+export function scheduleSession(context: Context, studioId: string, newSession: NewSession): Promise<Page<Session>> {
   return withLockedStudio(context, studioId, async (tx, studio) => {
-    requireFuture(tx, studio, request.localStart);
-    await admitTeacherAndRoom(tx, studio, request);
-
-    const ids = request.repeatsWeekly ? await addSeries(tx, studio, request) : await addOneOff(tx, studio, request);
+    const ids = await addSessions(tx, studio, newSession);
     await indexSessionTitles(tx, studio);
 
     const sessions = await listSessionDetails(tx.db, ids);

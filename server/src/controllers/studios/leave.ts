@@ -29,7 +29,7 @@ export async function leaveStudio(tx: Transaction, studio: StudioRow, invitation
   await notify(tx, [{ userId: studio.ownerId, kind: 'teacher_left', payload: { studioId: studio.id } }]);
 }
 
-/** For a deleted account. Invitations that it never accepted stay, as they do for an address with no account. */
+/** For a deleted account. */
 export async function removeTeacherEverywhere(tx: Transaction, userId: string): Promise<void> {
   for (const invitation of await listInvitationsOfUser(tx.db, { id: userId, email: null })) {
     await leaveStudio(tx, await lockStudio(tx.db, invitation.studioId), invitation);

@@ -22,6 +22,7 @@ export const studioRefusals = {
   room_name_taken: 409,
   too_many_rooms: 409,
   too_many_teachers: 409,
+  too_many_invitations: 429,
   owner_needs_no_invitation: 422,
 } as const;
 

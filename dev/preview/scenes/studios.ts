@@ -1,8 +1,10 @@
+import { today, wallClock } from '@eightcount/client/src/core/wallClock';
 import { linkPath } from '@eightcount/contract/links';
 import { sessionRoutes } from '@eightcount/contract/routes/sessions';
 import { studioRoutes } from '@eightcount/contract/routes/studios';
 import { addLocalWeeks } from '@eightcount/contract/rules/schedule';
-import { today } from '@eightcount/client/src/core/wallClock';
+import { newSession } from '@eightcount/contract/schemas/sessions';
+import { addMinutes } from 'date-fns';
 import type { Demo } from '../../demo/seed';
 import type { Hands, Scene } from '../scene';
 
@@ -149,6 +151,24 @@ export const studioScenes: Scene[] = [
       await shoot('studios-teaching');
       await tap('My studios');
       await shoot('studios-teaching-studios');
+    },
+  },
+  {
+    name: 'scan-choice',
+    as: 'owner',
+    async link(demo) {
+      const { logins, studio, sessions } = demo;
+      const localStart = wallClock(addMinutes(new Date(), 20), studio.utcOffsetMin);
+      const lesson = { title: 'Private lesson', localStart, capacity: 1, isPublic: false, repeatsWeekly: false };
+      const body = newSession.parse({ ...sessions[0], ...lesson, roomId: null, teacherId: null });
+      await logins.owner.call(sessionRoutes.create, { params: { id: studio.id }, body });
+      return dashboard(demo);
+    },
+    async play({ tap, shoot }) {
+      await tap('Scan tickets');
+      await shoot('studios-scan-choice');
+      await tap('Close', 'Schedule', 'Private lesson', 'Cancel session', 'Cancel and tell everyone', 'Yes, cancel');
+      await shoot('studios-manage-cancelled');
     },
   },
 ];

@@ -100,14 +100,14 @@ test('an owner can’t pester an address by withdrawing and inviting again', asy
   server.clock.set('2027-03-20T10:00:00Z');
   for (let round = 0; round < 3; round++) await remove(studio, (await invite(studio, ANA)).id);
 
-  await expect(invite(studio, ANA)).rejects.toMatchObject({ code: 'too_many_requests' });
+  await expect(invite(studio, ANA)).rejects.toMatchObject({ code: 'too_many_invitations' });
 });
 
 test('an owner can send 50 invitations a day', async () => {
   server.clock.set('2027-03-20T10:00:00Z');
   for (let count = 0; count < 50; count++) await invite(studio, `teacher${count}@example.com`);
 
-  await expect(invite(studio, ANA)).rejects.toMatchObject({ code: 'too_many_requests' });
+  await expect(invite(studio, ANA)).rejects.toMatchObject({ code: 'too_many_invitations' });
 });
 
 test('a removed teacher’s series goes on without a teacher', async () => {

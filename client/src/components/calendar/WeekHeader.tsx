@@ -16,12 +16,13 @@ interface WeekSwitcherProps {
 export function WeekSwitcher({ monday, today, onWeekChange }: WeekSwitcherProps): ReactNode {
   const { t } = useTranslation('sessions');
   const format = useFormat();
-  const ends = [monday, addLocalDays(monday, 6)].map((day) => format.dateAs(day, { day: 'numeric', month: 'short' }));
+  const [first, last] = [monday, addLocalDays(monday, 6)].map((day) => format.dateAs(day, { month: 'short' }));
+  const title = first === last ? format.dateAs(monday, { month: 'short', year: 'numeric' }) : `${first} – ${last}`;
 
   return (
     <View className="flex-row items-center pl-4 pr-1">
       <Text variant="strong" role="heading" aria-live="polite" className="flex-1">
-        {ends.join(' – ')}
+        {title}
       </Text>
       <Button kind="link" label={t('grid.today')} onPress={() => onWeekChange(mondayOf(today))} />
       <IconButton

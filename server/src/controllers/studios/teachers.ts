@@ -26,6 +26,16 @@ const DAY_SEC = 24 * 60 * 60;
 const INVITATIONS_BY_OWNER = { name: 'invitations-by-owner', maxHits: 50, windowSec: DAY_SEC };
 const INVITATIONS_TO_ADDRESS = { name: 'invitations-to-address', maxHits: 3, windowSec: DAY_SEC };
 
+/** The usual refusal says to wait a moment, and these last a day. */
+async function enforceDailyLimits(context: Context, ownerId: string, email: string): Promise<void> {
+  try {
+    await enforceRateLimit(context, INVITATIONS_BY_OWNER, ownerId);
+    await enforceRateLimit(context, INVITATIONS_TO_ADDRESS, `${ownerId}:${email}`);
+  } catch (error) {
+    throw error instanceof Refusal ? new Refusal('too_many_invitations') : error;
+  }
+}
+
 async function requireInvitationOf({ db }: Context, studioId: string, invitationId: string): Promise<InvitationRow> {
   const invitation = await findInvitation(db, invitationId);
   if (invitation?.studioId !== studioId) throw new Refusal('not_found');
@@ -48,8 +58,7 @@ export function inviteTeacher(context: Context, studioId: string, email: string)
     if (earlier) return presentStudioTeacher(tx, earlier);
 
     if (invitations.length >= MAX_TEACHERS) throw new Refusal('too_many_teachers', { limit: MAX_TEACHERS });
-    await enforceRateLimit(tx, INVITATIONS_BY_OWNER, ownerId);
-    await enforceRateLimit(tx, INVITATIONS_TO_ADDRESS, `${ownerId}:${email}`);
+    await enforceDailyLimits(tx, ownerId, email);
 
     const invitation = await insertInvitation(tx.db, { studioId, email, status: 'invited', createdAt: tx.clock.now() });
     await enqueue(tx, invitationQueue, [{ invitationId: invitation.id }]);

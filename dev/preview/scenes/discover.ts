@@ -1,10 +1,37 @@
 import { linkPath } from '@eightcount/contract/links';
 import { profileRoutes } from '@eightcount/contract/routes/profiles';
+import { sessionRoutes } from '@eightcount/contract/routes/sessions';
+import { videoRoutes } from '@eightcount/contract/routes/videos';
+import { addLocalDays, mondayOf } from '@eightcount/contract/rules/localDates';
+import { toWallClock } from '@eightcount/server/src/core/time';
+import type { Demo } from '../../demo/seed';
 import type { Hands, Scene } from '../scene';
 
 async function scrollDown({ page }: Hands): Promise<void> {
   await page.mouse.move(160, 300);
   await page.mouse.wheel(0, 650);
+}
+
+/** Three workshops at once on the Sunday of next week, which the grid shows as one count. */
+async function scheduleCrowd({ studio, logins }: Demo): Promise<void> {
+  const sunday = addLocalDays(mondayOf(toWallClock(new Date(), studio.timezone)), 13);
+  for (const level of ['beginner', 'intermediate', 'advanced'] as const) {
+    await logins.owner.call(sessionRoutes.create, {
+      params: { id: studio.id },
+      body: {
+        title: 'Locking Day',
+        styleId: 'locking',
+        level,
+        kind: 'workshop',
+        localStart: `${sunday}T09:00`,
+        durationMin: 60,
+        capacity: 16,
+        priceCents: 2000,
+        isPublic: true,
+        repeatsWeekly: false,
+      },
+    });
+  }
 }
 
 export const discoverScenes: Scene[] = [
@@ -28,25 +55,30 @@ export const discoverScenes: Scene[] = [
       await tap('Reykjavík');
       await shoot('discover-empty');
       await tap('Search');
-      await type('Teacher, studio or class', 't');
+      await type('Teacher, studio or class', 'h');
       await shoot('discover-search');
     },
   },
   {
     name: 'discover-calendar',
     as: 'dancer',
-    async play({ tap, shoot }) {
+    async play({ page, tap, shoot, demo }) {
+      await scheduleCrowd(demo);
       await tap('Calendar');
       await shoot('discover-month');
       await tap('Week', 'Next week');
       await shoot('discover-week');
+      await page.getByRole('button', { name: /^3 / }).first().click();
+      await shoot('discover-slot');
     },
   },
   {
     name: 'discover-session',
     as: 'dancer',
-    link: ({ sessions, logins }) =>
-      linkPath('Session', sessions.find((each) => each.teacherId === logins.teacher.id)?.id),
+    async link({ logins, videoIds: [id = ''] }) {
+      const video = await logins.dancer.call(videoRoutes.get, { params: { id } });
+      return linkPath('Session', video.sessionId ?? '');
+    },
     async play(hands) {
       await hands.shoot('discover-session');
       await scrollDown(hands);

@@ -1,3 +1,4 @@
+import { accountRoutes } from '@eightcount/contract/routes/account';
 import { discoverRoutes } from '@eightcount/contract/routes/discover';
 import { studioRoutes } from '@eightcount/contract/routes/studios';
 import { userRoutes } from '@eightcount/contract/routes/users';
@@ -80,7 +81,7 @@ test('an owner is found once they teach', async () => {
   expect([before, await names('olga')]).toEqual([[], ['Olga Owner']]);
 });
 
-const deleteAccount = (person) => person.fetch('/me', { method: 'DELETE' });
+const deleteAccount = (person) => person.call(accountRoutes.delete);
 
 test.each([
   ['a dancer', () => aPerson({ displayName: 'Secret' })],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@eightcount/contract/routes/account';
 import { profileRoutes } from '@eightcount/contract/routes/profiles';
 import { block } from '@eightcount/dev/tests/builders/community';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
@@ -119,7 +120,7 @@ test('a deleted teacher leaves the list of those followed at once', async () => 
   const teacher = await aCreator();
   await follow(dancer, teacher);
 
-  await teacher.fetch('/me', { method: 'DELETE' });
+  await teacher.call(accountRoutes.delete);
 
   expect((await following()).items).toEqual([]);
 });

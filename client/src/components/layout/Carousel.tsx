@@ -77,7 +77,7 @@ export function Carousel<Item extends { id: string }>({
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'increment' ? carousel.current?.next() : carousel.current?.prev()
           }
-          className="pt-2"
+          className="items-center pt-2"
         >
           <Pagination
             count={pages.length}

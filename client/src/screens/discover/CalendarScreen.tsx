@@ -45,7 +45,7 @@ export function CalendarScreen(): ReactNode {
           </ChipRow>
           <ChosenView
             city={{ lat: city.lat, lng: city.lng, styleIds: styleIds.join() || undefined }}
-            day={pickedDay && pickedDay > today() ? pickedDay : today()}
+            day={pickedDay ?? today()}
             onDayChange={setPickedDay}
           />
         </>

@@ -15,12 +15,12 @@ function KindMark({ kind, count }: { kind: SessionKind; count?: number }): React
   if (kind !== 'class') {
     return (
       <View className="grow items-center justify-center bg-slot-event">
-        <Icon name={SIGNS[kind]} size={11} color="white" />
+        <Icon name={SIGNS[kind]} size={9} color="white" />
       </View>
     );
   }
   return (
-    <View className="grow items-center justify-center bg-slot-class">
+    <View className="grow items-center justify-center bg-slot-class px-px">
       <Text variant="caption" color="white" allowFontScaling={false} style={{ fontSize: 11 }}>
         {count}
       </Text>
@@ -54,7 +54,8 @@ interface Props {
 export function MonthDay({ day, counts, isChosen, onPress }: Props): ReactNode {
   const { t } = useTranslation('discover');
   const format = useFormat();
-  const isPast = day < today();
+  // In a city to the west, the phone's yesterday may still have sessions to come.
+  const isPast = day < today() && !counts;
   const marks = sessionKind.options
     .map((kind) => ({ kind, count: counts?.[kind] ?? 0 }))
     .filter(({ count }) => count > 0);
@@ -76,7 +77,7 @@ export function MonthDay({ day, counts, isChosen, onPress }: Props): ReactNode {
           {Number(day.slice(-2))}
         </Text>
       </View>
-      <View className="h-4 w-11/12 max-w-11 flex-row overflow-hidden rounded">
+      <View className="h-4 min-w-8 flex-row overflow-hidden rounded">
         {marks.map((mark) => (
           <KindMark key={mark.kind} {...mark} />
         ))}

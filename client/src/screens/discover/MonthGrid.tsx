@@ -24,7 +24,11 @@ function MonthSwitcher({ chosenDay, onChoose }: Omit<Props, 'busyDays'>): ReactN
   const { t } = useTranslation('discover');
   const format = useFormat();
   const isThisMonth = monthOf(chosenDay) === monthOf(today());
-  const turn = (months: number): void => onChoose(`${addLocalMonths(monthOf(chosenDay), months)}-01`);
+
+  function turn(months: number): void {
+    const month = addLocalMonths(monthOf(chosenDay), months);
+    onChoose(month === monthOf(today()) ? today() : `${month}-01`);
+  }
 
   return (
     <View className="flex-row items-center pl-3">
@@ -35,7 +39,7 @@ function MonthSwitcher({ chosenDay, onChoose }: Omit<Props, 'busyDays'>): ReactN
       <IconButton
         icon="chevron-left"
         label={t('calendar.previousMonth')}
-        isDisabled={isThisMonth}
+        isDisabled={isThisMonth || chosenDay < today()}
         onPress={() => turn(-1)}
       />
       <IconButton icon="chevron-right" label={t('calendar.nextMonth')} onPress={() => turn(1)} />

@@ -2,6 +2,7 @@ import { monthOf } from '@eightcount/contract/rules/months';
 import { CITY_RADIUS_KM, type CityInput } from '@eightcount/contract/schemas/discover';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FailureNotice } from '../../components/feedback/Notice';
 import { PagedList } from '../../components/layout/PagedList';
 import { useFormat } from '../../core/format';
 import { useMonthCounts, useNearbySessions } from '../../hooks/discover';
@@ -31,10 +32,17 @@ export function MonthView({ city, day, onDayChange }: CalendarViewProps): ReactN
   };
   useRefreshOnReturn(refetch);
 
+  const header = (
+    <>
+      <MonthGrid busyDays={busyDays} chosenDay={day} onChoose={onDayChange} />
+      {month.isLoadingError && !sessions.isLoadingError && <FailureNotice error={month.error} />}
+    </>
+  );
+
   return (
     <PagedList
       from={{ ...sessions, refetch }}
-      header={<MonthGrid busyDays={busyDays} chosenDay={day} onChoose={onDayChange} />}
+      header={header}
       groupOf={dayHeading}
       renderItem={(session) => <SessionLink session={session} showsDay={false} />}
       empty={{

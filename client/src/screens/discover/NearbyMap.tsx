@@ -9,6 +9,7 @@ import { Loaded } from '../../components/feedback/Loaded';
 import { PagedList } from '../../components/layout/PagedList';
 import { LinkRow } from '../../components/menus/rows';
 import { Avatar } from '../../components/pictures/Avatar';
+import { useBackButton } from '../../core/backButton';
 import type { Area } from '../../core/sessionFilters';
 import { useNearbySessions, useNearbyStudios } from '../../hooks/discover';
 import type { Maps } from '../../ports/maps';
@@ -22,6 +23,7 @@ function StudioPanel({ studio, area, onClose }: { studio: NearbyStudio; area: Ar
   const { navigate } = useNavigation();
   const distance = useDistance();
   const sessions = useNearbySessions({ ...area, studioId: studio.id });
+  useBackButton(onClose);
 
   return (
     <View className="absolute inset-x-0 bottom-0 h-1/2 rounded-t-3xl bg-canvas shadow-lg">

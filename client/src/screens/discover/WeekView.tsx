@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { WeekGrid } from '../../components/calendar/WeekGrid';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
-import { localStartOf } from '../../core/wallClock';
+import { localStartOf, today } from '../../core/wallClock';
 import { useWeekEntries } from '../../hooks/discover';
 import type { CalendarViewProps } from './MonthView';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
@@ -30,7 +30,7 @@ export function WeekView({ city, day, onDayChange }: CalendarViewProps): ReactNo
         sessions={entries}
         monday={mondayOf(day)}
         utcOffsetMin={entries[0]?.utcOffsetMin}
-        onWeekChange={onDayChange}
+        onWeekChange={(monday) => onDayChange(monday === mondayOf(today()) ? today() : monday)}
         onSessionPress={({ id }) => navigate('Session', { sessionId: id })}
         onCrowdPress={openCrowd}
       />

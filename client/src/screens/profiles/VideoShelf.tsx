@@ -10,6 +10,7 @@ import { useVideoList } from '../../hooks/videos';
 import type { RootParams } from '../../routes/params';
 
 const SHOWN_VIDEOS = 8;
+const VIDEOS_A_PAGE = 2;
 const TILE_RATIO = 3 / 4;
 
 /** The newest videos of a teacher, a studio or a session. Without any, it takes no room. */
@@ -27,14 +28,14 @@ export function VideoShelf({ filter }: { filter: RootParams['AllVideos'] }): Rea
         <Carousel
           label={t('videos')}
           items={videos.slice(0, SHOWN_VIDEOS)}
-          perPage={2}
+          perPage={VIDEOS_A_PAGE}
           heightOf={(width) => width / TILE_RATIO}
           renderItem={(video) => (
             <VideoTile video={video} onPress={() => navigate('Training', { videoId: video.id })} />
           )}
         />
       )}
-      {videos.length > SHOWN_VIDEOS && (
+      {videos.length > VIDEOS_A_PAGE && (
         <Button kind="link" label={t('allVideos')} onPress={() => navigate('AllVideos', filter)} />
       )}
     </Section>

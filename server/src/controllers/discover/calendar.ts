@@ -8,6 +8,7 @@ import {
   type MonthQuery,
   type WeekQuery,
 } from '@eightcount/contract/schemas/discover';
+import { sessionKind } from '@eightcount/contract/schemas/sessions';
 import type { Context } from '../../core/context';
 import { wholeList } from '../../core/paging';
 import { fromWallClock, utcOffsetMin } from '../../core/time';
@@ -29,7 +30,7 @@ export async function countMonth(
     for (const row of await countSessionsByDay(context.db, { ...area, periods: [period] }, dayStarts)) {
       const date = addLocalDays(from, row.day);
       const day = days.get(date) ?? { date, counts: { class: 0, workshop: 0, event: 0 } };
-      day.counts[row.kind] += row.count;
+      for (const kind of sessionKind.options) day.counts[kind] += row[kind];
       days.set(date, day);
     }
   }
@@ -45,11 +46,13 @@ export async function listWeek(
   const area = await areaOf(context, viewerId, { ...city, ...week, radiusKm: CITY_RADIUS_KM });
   const rows = await listEntriesIn(context.db, area);
 
-  return wholeList(
-    rows.map(({ timezone, startsAt, ...entry }) => ({
-      ...entry,
-      startsAt: startsAt.toISOString(),
-      utcOffsetMin: utcOffsetMin(timezone, startsAt),
-    })),
-  );
+  // A city's thousands of sessions share a few hundred starts, and finding an offset is slow.
+  const offsets = new Map<string, number>();
+  const entries = rows.map(({ timezone, ...row }) => {
+    const startsAt = row.startsAt.toISOString();
+    const offset = offsets.get(timezone + startsAt) ?? utcOffsetMin(timezone, row.startsAt);
+    offsets.set(timezone + startsAt, offset);
+    return { ...row, startsAt, utcOffsetMin: offset };
+  });
+  return wholeList(entries);
 }

@@ -1,21 +1,22 @@
-import type { SessionKind } from '@eightcount/contract/schemas/sessions';
+import { sessionKind, type SessionKind } from '@eightcount/contract/schemas/sessions';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 import type { Row } from '../../core/tables';
 import { sessionsIn, type Area } from './area';
 
-interface DayCount {
+interface DayCount extends Record<SessionKind, number> {
   /** Counts from 0 at the first of `dayStarts`. */
   day: number;
-  kind: SessionKind;
-  count: number;
 }
 
 export async function countSessionsByDay(db: Database, area: Area, dayStarts: Date[]): Promise<DayCount[]> {
+  const counts = sessionKind.options.map(
+    (kind) => sql`count(*) filter (where kind = ${sql.lit(kind)})::int as ${sql.id(kind)}`,
+  );
   const { rows } = await sql<DayCount>`
-    select width_bucket(starts_at, ${dayStarts}::timestamptz[]) - 1 as day, kind, count(*)::int
+    select width_bucket(starts_at, ${dayStarts}::timestamptz[]) - 1 as day, ${sql.join(counts)}
     from ${sessionsIn(area)}
-    group by day, kind
+    group by day
   `.execute(db);
   return rows;
 }

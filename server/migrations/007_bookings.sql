@@ -36,5 +36,3 @@ create index on bookings (session_id, status);
 create index on bookings (user_id);
 create index on bookings (session_id, serial_number) where status = 'waitlisted';
 create index on bookings (receipt_check_at) where receipt_check_at is not null;
-
-create index sessions_to_remind_of on sessions (starts_at) where status = 'scheduled';

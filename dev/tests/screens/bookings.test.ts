@@ -144,6 +144,17 @@ describe('a ticket', () => {
     expect(await findCode()).toBeOnTheScreen();
   });
 
+  test('for the waitlist shows the place, and can be left', async () => {
+    const { session, other } = await aCardTicket();
+    openTicket(other, await joinWaitlist(other, session));
+    await findText("You're number 1 on the waitlist.");
+
+    await tap('Leave waitlist');
+    await answerAlert('Leave waitlist');
+
+    expect(await findText('You gave up this place.')).toBeOnTheScreen();
+  });
+
   test('that was cancelled is listed under Past', async () => {
     const { dancer, ticket } = await aCardTicket();
     await cancelBooking(dancer, ticket);

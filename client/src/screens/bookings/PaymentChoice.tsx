@@ -63,12 +63,7 @@ export function PaymentChoice({ session: { studio }, ways, amount }: Props): Rea
             onPress={() => pick('card')}
           />
           {takesCards && sellsPasses && (
-            <LinkRow
-              icon="plus-circle-outline"
-              label={t('buyPass')}
-              detail={t('buyPassNote', { studio: studio.name })}
-              onPress={buyPass}
-            />
+            <LinkRow icon="plus-circle-outline" label={t('buyPass')} detail={t('buyPassNote')} onPress={buyPass} />
           )}
         </MenuGroup>
       )}

@@ -27,7 +27,7 @@ export function markCancelled(
     .execute();
 }
 
-export async function allowFreeCancellation(db: Database, sessionIds: string[]): Promise<BookingRow[]> {
+export function allowFreeCancellation(db: Database, sessionIds: string[]): Promise<BookingRow[]> {
   return db
     .updateTable('bookings')
     .set({ cancelsFreeUntilStart: true })

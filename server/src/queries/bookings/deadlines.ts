@@ -1,3 +1,5 @@
+import { MAX_DURATION_MIN } from '@eightcount/contract/schemas/sessions';
+import { addMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 import type { BookingRow } from './bookings';
@@ -27,7 +29,9 @@ export function takeDueReminders(
   now: Date,
   leadMin: number,
 ): Promise<Pick<BookingRow, 'id' | 'userId' | 'sessionId'>[]> {
-  const lead = sql`make_interval(mins => ${sql.lit(leadMin)})`;
+  const latestStart = addMinutes(now, leadMin);
+  // Scheduled sessions are indexed by their end.
+  const latestEnd = addMinutes(latestStart, MAX_DURATION_MIN);
 
   return db
     .updateTable('bookings')
@@ -36,9 +40,11 @@ export function takeDueReminders(
     .whereRef('sessions.id', '=', 'bookings.sessionId')
     .where('sessions.status', '=', sql.lit('scheduled'))
     .where('sessions.startsAt', '>', now)
-    .where('sessions.startsAt', '<=', sql<Date>`${now}::timestamptz + ${lead}`)
+    .where('sessions.startsAt', '<=', latestStart)
+    .where('sessions.endsAt', '>', now)
+    .where('sessions.endsAt', '<=', latestEnd)
     .where('bookings.status', '=', sql.lit('confirmed'))
-    .where('bookings.createdAt', '<', sql<Date>`sessions.starts_at - ${lead}`)
+    .where('bookings.createdAt', '<', sql<Date>`sessions.starts_at - make_interval(mins => ${leadMin})`)
     .whereRef('bookings.remindedOf', 'is distinct from', 'sessions.startsAt')
     .returning(['bookings.id', 'bookings.userId', 'bookings.sessionId'])
     .execute();

@@ -84,8 +84,8 @@ function Checkout({ session, videoId, onBooked }: Props): ReactNode {
   return (
     <Screen title={t(step === 'join_waitlist' ? 'waitlist.title' : 'checkout.title')} footer={footer()}>
       <SessionCard session={session} footer={own?.holdExpiresAt ? <HoldCountdown booking={own} /> : undefined} />
+      {needsPayment && <DeadlineNotice session={session} hold={own} />}
       {needsPayment && <PaymentChoice session={session} ways={ways} amount={amount} />}
-      {needsPayment && ways.chosen && <DeadlineNotice session={session} hold={own} />}
       {step === 'join_waitlist' && <WaitlistTerms isFree={session.priceCents === 0} />}
     </Screen>
   );

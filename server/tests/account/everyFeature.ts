@@ -64,9 +64,9 @@ async function takeClasses(xenia, studio) {
   });
 }
 
-async function learnFrom(xenia, creator) {
+async function learnFrom(xenia, { id: studioId, owner: creator }) {
   const video = await aReadyVideo(creator);
-  await xenia.call(profileRoutes.follow, { params: { id: creator.id } });
+  await xenia.call(profileRoutes.follow, { params: { id: studioId } });
   await xenia.call(videoRoutes.like, { params: { id: video.id } });
   await xenia.call(videoRoutes.save, { params: { id: video.id } });
   await aSection(xenia, video, { label: 'Section by Xenia' });
@@ -112,7 +112,7 @@ export async function someoneWhoUsedEveryFeature() {
 
   await setUpPhone(xenia);
   await takeClasses(xenia, studio);
-  await learnFrom(xenia, studio.owner);
+  await learnFrom(xenia, studio);
   await teach(xenia, studio, other);
   await runStudio(xenia, other);
   await report(other, 'profile', xenia, { note: 'Xenia posts spam' });

@@ -4,6 +4,9 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Position } from '../../core/paging';
 import { isVisibleTo } from './visible';
 
+// The most that `pageQuery` allows.
+const MAX_PAGE_SIZE = 100;
+
 /** A subquery that chooses a page's videos from an index. Details are joined to those few afterwards. */
 export type VideoPicks = RawBuilder<{ id: string; at: Date }>;
 
@@ -13,18 +16,30 @@ export interface PageRequest {
   limit: number;
 }
 
-/** Ends a query whose last clause is `where`. It takes one row more than the page, to tell whether another follows. */
-function newestFirst({ after, limit }: PageRequest, time = 'videos.createdAt', id = 'videos.id'): RawBuilder<unknown> {
-  const [timeColumn, idColumn] = [sql.ref(time), sql.ref(id)];
-  const isOlder = after ? sql`and (${timeColumn}, ${idColumn}) < (${after.at}, ${after.id})` : sql``;
-  return sql`${isOlder} order by ${timeColumn} desc, ${idColumn} desc limit ${limit + 1}`;
+/**
+ * Takes one row more than the page, to tell whether another follows. The inner limit is a literal, since PostgreSQL
+ * guesses that a parameter lets a tenth of the table through, and would then plan the statement anew at each call.
+ */
+function pickNewest(
+  { after, limit }: PageRequest,
+  fromAndWhere: RawBuilder<unknown>,
+  timeColumn = 'videos.createdAt',
+  idColumn = 'videos.id',
+): VideoPicks {
+  const [at, id] = [sql.ref(timeColumn), sql.ref(idColumn)];
+  const isOlder = after ? sql`and (${at}, ${id}) < (${after.at}, ${after.id})` : sql``;
+
+  return sql`(
+    select * from (
+      select ${at} as at, ${id} as id from ${fromAndWhere} ${isOlder}
+      order by at desc, id desc limit ${sql.lit(MAX_PAGE_SIZE + 1)}
+    ) as longest_page
+    order by at desc, id desc limit ${limit + 1}
+  )`;
 }
 
 function pickVisible(page: PageRequest, conditions: RawBuilder<boolean>[]): VideoPicks {
-  return sql`(
-    select videos.id, videos.created_at as at from videos
-    where ${sql.join([...conditions, isVisibleTo(page.viewerId)], sql` and `)} ${newestFirst(page)}
-  )`;
+  return pickNewest(page, sql`videos where ${sql.join([...conditions, isVisibleTo(page.viewerId)], sql` and `)}`);
 }
 
 /** Takes a page from each source and keeps the newest of them all, so the work never grows with the table. */
@@ -38,12 +53,9 @@ function mergePages(page: PageRequest, sources: RawBuilder<unknown>, pageOfSourc
 export function pickFromAll(page: PageRequest, styleIds: StyleId[]): VideoPicks {
   if (styleIds.length === 0) return pickVisible(page, []);
 
-  const ofStyle: VideoPicks = sql`(
-    select videos.id, tagged.created_at as at
-    from video_styles as tagged join videos on videos.id = tagged.video_id
-    where tagged.style_id = chosen.id and ${isVisibleTo(page.viewerId)}
-    ${newestFirst(page, 'tagged.createdAt', 'tagged.videoId')}
-  )`;
+  const tagged = sql`video_styles as tags join videos on videos.id = tags.video_id
+    where tags.style_id = chosen.id and ${isVisibleTo(page.viewerId)}`;
+  const ofStyle = pickNewest(page, tagged, 'tags.createdAt', 'tags.videoId');
   return mergePages(page, sql`unnest(${styleIds}::text[]) as chosen (id)`, ofStyle);
 }
 
@@ -64,11 +76,9 @@ export function pickBelongingTo(page: PageRequest, filter: VideosQuery): VideoPi
 }
 
 export function pickSaved(page: PageRequest): VideoPicks {
-  return sql`(
-    select videos.id, saves.created_at as at from saves join videos on videos.id = saves.video_id
-    where saves.user_id = ${page.viewerId} and ${isVisibleTo(page.viewerId)}
-    ${newestFirst(page, 'saves.createdAt', 'saves.videoId')}
-  )`;
+  const saved = sql`saves join videos on videos.id = saves.video_id
+    where saves.user_id = ${page.viewerId} and ${isVisibleTo(page.viewerId)}`;
+  return pickNewest(page, saved, 'saves.createdAt', 'saves.videoId');
 }
 
 function isOwnedBy(viewerId: string): RawBuilder<boolean> {
@@ -76,7 +86,7 @@ function isOwnedBy(viewerId: string): RawBuilder<boolean> {
 }
 
 export function pickOwn(page: PageRequest): VideoPicks {
-  return sql`(select id, created_at as at from videos where ${isOwnedBy(page.viewerId)} ${newestFirst(page)})`;
+  return pickNewest(page, sql`videos where ${isOwnedBy(page.viewerId)}`);
 }
 
 export function pickOne(viewerId: string, videoId: string): VideoPicks {

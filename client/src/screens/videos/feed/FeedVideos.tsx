@@ -59,7 +59,7 @@ export function FeedVideos({ feed, onPickStyles }: { feed: Feed; onPickStyles():
   });
   useEffect(() => {
     if (isOnline && index + VIDEOS_AHEAD >= videos.length) loadMore();
-  }, [isOnline, index, videos.length]);
+  }, [isOnline, index, videos]);
   useOnReturn(() => feed.catchUp(videos[index]));
   useOnOwnTabPress(feed.restart);
 

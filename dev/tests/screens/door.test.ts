@@ -1,7 +1,6 @@
 import { linkUrl } from '@eightcount/contract/links';
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { bookFree, cancelBooking, joinWaitlist } from '../builders/bookings';
 import { aTicketAtTheDoor, goToMinute, rosterOf } from '../builders/door';
 import { notificationsOf } from '../builders/notifications';
@@ -29,6 +28,7 @@ const openScanner = (studio) => openFromDashboard(studio, 'Scan tickets');
 const openRoster = (studio) => openFromDashboard(studio, /House Foundations/);
 
 test('the scanner tells each refusal apart, in words and by feel', async () => {
+  const vibrate = jest.spyOn(jest.requireActual('expo-haptics'), 'notificationAsync');
   const { studio, session, dancer, ticket } = await aClassToday();
   const strayTicket = await bookFree(dancer, await aSession(await aStudio(), { priceCents: 0 }));
   await openScanner(studio);
@@ -36,7 +36,7 @@ test('the scanner tells each refusal apart, in words and by feel', async () => {
   async function expectVerdict(code, words, feel) {
     await showCode(code);
     expect(await findText(words)).toBeOnTheScreen();
-    expect(requireNativeModule('ExpoHaptics').notificationAsync).toHaveBeenLastCalledWith(feel);
+    expect(vibrate).toHaveBeenLastCalledWith(feel);
     await tap('Scan next');
   }
 

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { cellOf, cellsAround } from './mapCells';
+import { cellOf, cellsAround, type Point } from './mapCells';
 
 const between = (min: number, max: number) => fc.integer({ min: min * 1000, max: max * 1000 }).map((n) => n / 1000);
 
 /** Where one arrives along a great circle. */
-function travel({ lat, lng }, km: number, bearing: number) {
+function travel({ lat, lng }: Point, km: number, bearing: number) {
   const { sin, cos, asin, atan2, PI } = Math;
   const [start, angle] = [(lat * PI) / 180, km / 6371];
   const end = asin(sin(start) * cos(angle) + cos(start) * sin(angle) * cos(bearing));

@@ -48,7 +48,7 @@ export function CommentCard({ comment, onMenu, onReply }: Props): ReactNode {
   const written = wallClock(comment.createdAt);
 
   return (
-    <Card className="py-1 pl-4">
+    <Card className="pb-2 pl-4 pt-1">
       <View className="flex-row items-center gap-2.5 pt-1">
         <Avatar name={author.displayName} url={author.avatarUrl} size={36} />
         <View className="flex-1">
@@ -68,7 +68,7 @@ export function CommentCard({ comment, onMenu, onReply }: Props): ReactNode {
         </View>
       </View>
       <Text className="pr-4 pt-1">{comment.text}</Text>
-      <View className="min-h-3 flex-row flex-wrap items-center gap-x-3 pt-1">
+      <View className="min-h-2 flex-row flex-wrap items-center gap-x-3 pt-1">
         {atSec !== null && (
           <Chip
             role="button"

@@ -11,9 +11,9 @@ export function SelfView(): ReactNode {
   const isFocused = useIsFocused();
 
   return (
-    <View className="flex-1 items-center justify-end overflow-hidden">
+    <View className="flex-1 items-start justify-end overflow-hidden">
       {isFocused && <Viewfinder facing="front" />}
-      <View className="m-2 rounded-full bg-scrim px-2.5 py-1">
+      <View className="mb-4 ml-1 rounded-full bg-scrim px-2 py-1">
         <Text variant="caption" color="white">
           {t('self.notRecorded')}
         </Text>

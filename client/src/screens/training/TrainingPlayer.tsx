@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { AppState, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/buttons/IconButton';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
@@ -47,7 +47,8 @@ export function TrainingPlayer({ video, opening }: Props): ReactNode {
     // In a link, `atSec` is text.
     const atSec = Number(opening.atSec);
     if (Number.isFinite(atSec)) drill.showMoment(atSec);
-    else drill.play();
+    // The phone may have locked while the video was loading.
+    else if (AppState.currentState !== 'background') drill.play();
   }, [drill, opening]);
 
   return (

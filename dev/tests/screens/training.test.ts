@@ -2,6 +2,7 @@ import { progressRoutes } from '@eightcount/contract/routes/progress';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { aPerson } from '../builders/people';
@@ -12,15 +13,6 @@ import { answerAlert, findControl, findText, tap, type, waitUntilGone } from '..
 import { phone } from '../support/phone';
 import { aVideoToTrain, openPlayer, watch } from '../support/player';
 
-const mockWakeLock = [];
-jest.mock('expo-keep-awake', () => ({
-  useKeepAwake: () =>
-    jest.requireActual('react').useEffect(() => {
-      mockWakeLock.push('taken');
-      return () => mockWakeLock.push('released');
-    }, []),
-}));
-
 let creator, dancer, video;
 
 beforeEach(async () => {
@@ -30,6 +22,17 @@ beforeEach(async () => {
 
 const open = (atSec?) => openPlayer(video, { as: dancer, atSec });
 const slider = (name) => screen.getByRole('adjustable', { name });
+
+function watchWakeLock() {
+  const events = [];
+  jest.spyOn(jest.requireActual('expo-keep-awake'), 'useKeepAwake').mockImplementation(function useKeepAwake() {
+    useEffect(() => {
+      events.push('taken');
+      return () => void events.push('released');
+    }, []);
+  });
+  return events;
+}
 
 test('a loop from 9.2 s to 11.2 s restarts at 9.2 s', async () => {
   const player = await open(9.2);
@@ -59,15 +62,15 @@ test('the video pauses when another screen opens', async () => {
 });
 
 test('the screen stays awake while a loop runs for five minutes, and until it is paused', async () => {
+  const wakeLock = watchWakeLock();
   await open(12);
-  mockWakeLock.length = 0;
 
   await tap('Loop', 'Play');
   watch(300);
-  expect(mockWakeLock).toEqual(['taken']);
+  expect(wakeLock).toEqual(['taken']);
 
   await tap('Pause');
-  expect(mockWakeLock).toEqual(['taken', 'released']);
+  expect(wakeLock).toEqual(['taken', 'released']);
 });
 
 test('the clock runs without redrawing the video or the controls', async () => {

@@ -12,18 +12,18 @@ function selectVisible(db: Database, viewerId: string) {
     .innerJoin('videos', 'videos.id', 'comments.videoId')
     .selectAll('comments')
     .select(['author.displayName', 'author.avatarKey', 'videos.creatorId'])
-    .select(({ selectFrom, exists }) => {
+    .select(({ selectFrom }) => {
       const replies = selectFrom('comments as reply')
         .whereRef('reply.parentId', '=', 'comments.id')
         .where(notHiddenFrom(viewerId, 'reply.id', 'reply.authorId'));
-      const creatorReplies = replies.select('reply.id').whereRef('reply.authorId', '=', 'videos.creatorId');
+      const isAnyByCreator = sql<boolean>`coalesce(bool_or(reply.author_id = videos.creator_id), false)`;
       return [
         replies
           .select(sql<number>`count(*)::int`.as('count'))
           .$asScalar()
           .$notNull()
           .as('replyCount'),
-        exists(creatorReplies).$castTo<boolean>().as('hasCreatorReply'),
+        replies.select(isAnyByCreator.as('found')).$asScalar().$notNull().as('hasCreatorReply'),
       ];
     })
     .where('author.deletedAt', 'is', null)

@@ -13,8 +13,8 @@ export function LadderDisplay(): ReactNode {
   if (!ladder) return null;
 
   return (
-    <View className="ml-auto items-center rounded-2xl bg-scrim px-3 py-2">
-      <Text variant="display" maxFontSizeMultiplier={1.2}>
+    <View className="items-center rounded-2xl bg-scrim px-2.5 py-1.5">
+      <Text variant="strong" maxFontSizeMultiplier={1.2}>
         {t('speed', { speed })}
       </Text>
       <Text variant="caption" color="white">

@@ -72,7 +72,7 @@ export function Stage({
           {tools.showsSelf && <SelfView />}
         </View>
       </Pressable>
-      <View pointerEvents="none" className="absolute inset-x-2 top-2 flex-row items-start">
+      <View pointerEvents="none" className="absolute right-2 top-2 items-end gap-1">
         {tools.shownCounts && <CountDisplay counts={tools.shownCounts} />}
         <LadderDisplay />
       </View>

@@ -84,6 +84,9 @@ export const planScenes: Scene[] = [
     async play({ tap, type, shoot }) {
       await tap('Clients');
       await shoot('clients-list');
+      await tap('Ben Fischer');
+      await shoot('clients-visits');
+      await tap('Back');
       await type('Search clients', 'dana');
       await tap('Dana Okafor');
       await shoot('clients-client');

@@ -11,7 +11,7 @@ import { Text } from '../text/Text';
 import { CreditMeter } from './CreditMeter';
 import { usePassWords } from './usePassWords';
 
-const STATUS_TONES = { past_due: 'accent', cancelling: 'caution', ended: 'neutral' } as const;
+const STATUS_TONES = { past_due: 'accent', cancelling: 'caution' } as const;
 
 export function PassCard({
   pass,
@@ -45,7 +45,9 @@ export function PassCard({
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="detail">{words.ending(pass)}</Text>
-        {status !== 'active' && <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />}
+        {(status === 'past_due' || status === 'cancelling') && (
+          <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
+        )}
       </View>
     </Card>
   );

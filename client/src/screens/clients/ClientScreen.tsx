@@ -2,13 +2,14 @@ import type { BookingStatus } from '@eightcount/contract/schemas/bookings';
 import type { Visit } from '@eightcount/contract/schemas/clients';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/layout/Card';
 import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import { LinkRow } from '../../components/menus/rows';
 import { Badge, type BadgeTone } from '../../components/text/Badge';
+import { Text } from '../../components/text/Text';
 import { useFormat } from '../../core/format';
 import { localStartOf } from '../../core/wallClock';
 import { useClient, useVisits } from '../../hooks/clients';
@@ -29,13 +30,12 @@ function VisitRow({ visit, onPress }: { visit: Visit; onPress(): void }): ReactN
   const start = localStartOf(visit);
 
   return (
-    <Card className="px-4 py-1">
-      <LinkRow
-        label={visit.title}
-        detail={`${format.date(start)}, ${format.time(start)}`}
-        trailing={<Badge tone={TONES[visit.status]} label={t(`visit.${visit.status}`)} />}
-        onPress={onPress}
-      />
+    <Card onPress={onPress} className="gap-1 px-4 py-3">
+      <Text variant="strong">{visit.title}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="detail">{`${format.date(start)}, ${format.time(start)}`}</Text>
+        <Badge tone={TONES[visit.status]} label={t(`visit.${visit.status}`)} />
+      </View>
     </Card>
   );
 }

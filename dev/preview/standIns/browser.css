@@ -26,3 +26,8 @@ dialog.stand-in button {
   margin-right: 20px;
   font-weight: 700;
 }
+
+/* On a phone a switch's thumb keeps its colour when it is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

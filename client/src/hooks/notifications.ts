@@ -1,3 +1,4 @@
+import { linkPath } from '@eightcount/contract/links';
 import type { Notification, NotificationSettings, NotificationTopic } from '@eightcount/contract/schemas/notifications';
 import { useLinkTo } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
@@ -25,7 +26,12 @@ export function useOpenNotification(): (id: string, link: string) => void {
 
   return (id, link) => {
     markRead.mutate(id);
-    linkTo(link);
+    try {
+      linkTo(link);
+    } catch {
+      // A newer server may link to a screen that this version lacks.
+      linkTo(linkPath('Notifications'));
+    }
   };
 }
 

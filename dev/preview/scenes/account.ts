@@ -1,12 +1,23 @@
 import { linkPath } from '@eightcount/contract/links';
+import { bookingRoutes } from '@eightcount/contract/routes/bookings';
+import { doorRoutes } from '@eightcount/contract/routes/door';
+import type { Demo } from '../../demo/seed';
 import type { Scene } from '../scene';
+
+async function messageDancer({ logins: { dancer, owner } }: Demo): Promise<void> {
+  const [next] = (await dancer.call(bookingRoutes.list, { query: {} })).items;
+  const body = { text: 'The front door sticks tonight. Please come in through the yard.' };
+  if (next) await owner.call(doorRoutes.message, { params: { id: next.sessionId }, body });
+}
 
 export const accountScenes: Scene[] = [
   {
     name: 'notifications',
     as: 'dancer',
     link: () => linkPath('Notifications'),
-    async play({ tap, shoot }) {
+    async play({ tap, shoot, demo }) {
+      await shoot('notifications-before');
+      await messageDancer(demo);
       await shoot('notifications-list');
       await tap('Notification settings');
       await shoot('notifications-settings');

@@ -1,3 +1,4 @@
+import { discoverRoutes } from '@eightcount/contract/routes/discover';
 import { studioRoutes } from '@eightcount/contract/routes/studios';
 import { aTimetable, importFile } from '@eightcount/dev/tests/builders/imports';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
@@ -49,6 +50,14 @@ test('a class that has begun today starts next week', async () => {
   await importLines(KRUMP);
 
   expect((await scheduleOf(studio))[0].startsAt).toBe('2041-03-26T18:00:00.000Z');
+});
+
+test('search finds an imported class', async () => {
+  await importLines(KRUMP);
+
+  const { items } = await studio.owner.call(discoverRoutes.search, { query: { q: 'Krump Lab' } });
+
+  expect(items).toMatchObject([{ kind: 'session', name: 'Krump Lab' }]);
 });
 
 test('only missing rooms are created', async () => {

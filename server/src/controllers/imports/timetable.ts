@@ -7,7 +7,8 @@ import type { Transaction } from '../../core/transaction';
 import { listWeeklyClasses } from '../../queries/imports/weeklyClasses';
 import { findRoomByName } from '../../queries/studios/rooms';
 import type { StudioRow } from '../../queries/studios/studios';
-import { scheduleSession } from '../sessions/create';
+import { indexSessionTitles } from '../discover/searchIndex';
+import { addSessions } from '../sessions/create';
 import { addRoom } from '../studios/rooms';
 import { Unreadable, type Problem } from './reading/problems';
 import { readTimetable, type ClassRow } from './reading/timetable';
@@ -34,14 +35,7 @@ async function addClass(
   ids: Record<'roomId' | 'teacherId', string | null>,
 ): Promise<void> {
   const localStart = nextStartOf(row, toWallClock(tx.clock.now(), studio.timezone));
-  await scheduleSession(tx, studio.id, {
-    ...row,
-    ...ids,
-    localStart,
-    kind: 'class',
-    isPublic: true,
-    repeatsWeekly: true,
-  });
+  await addSessions(tx, studio, { ...row, ...ids, localStart, kind: 'class', isPublic: true, repeatsWeekly: true });
 }
 
 /** Turns what the schedule refused into a problem of the row. A clash within the file names the other line. */
@@ -79,6 +73,8 @@ export function importTimetable(context: Context, request: ImportRequest): Promi
         problems.push(problemOf(error, row, rows));
       }
     }
+
+    await indexSessionTitles(tx, studio);
     return { rows, problems };
   });
 }

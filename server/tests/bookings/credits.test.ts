@@ -1,4 +1,4 @@
-import { bookWithCredit, cancelBooking, holdSpot, payAtVendor } from '@eightcount/dev/tests/builders/bookings';
+import { bookWithCredit, holdSpot, payAtVendor } from '@eightcount/dev/tests/builders/bookings';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { aDancerWithPack, creditsLeft } from '@eightcount/dev/tests/builders/plans';
 import { aSession, aStudio } from '@eightcount/dev/tests/builders/studios';

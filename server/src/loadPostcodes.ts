@@ -8,16 +8,16 @@ import { migrate } from './core/migrate';
 import { hasPlaces } from './queries/places/load';
 
 async function main(fileName: string | undefined): Promise<void> {
-  // npm runs this in server/, and says in INIT_CWD where the command was typed.
-  const { DATABASE_URL, INIT_CWD = '' } = process.env;
-  if (!DATABASE_URL || !fileName)
+  const databaseUrl = process.env.DATABASE_URL;
+  if (!databaseUrl || !fileName)
     throw new SetupError('Usage: DATABASE_URL=… npm run load-postcodes -w server -- DE.txt');
-  const file = path.resolve(INIT_CWD, fileName);
+  // npm runs this in server/, and says in INIT_CWD where the command was typed.
+  const file = path.resolve(process.env.INIT_CWD ?? '', fileName);
   if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new SetupError(`There is no file at ${file}.`);
 
   const log = createLog('warn');
-  await migrate(DATABASE_URL, log);
-  const db = openDatabase(openPool(DATABASE_URL, 1, log));
+  await migrate(databaseUrl, log);
+  const db = openDatabase(openPool(databaseUrl, 1, log));
   try {
     if (!(await hasPlaces(db))) throw new SetupError('Start the server once first, so that it loads the towns.');
     const count = await loadPostalFile(db, file);

@@ -1,10 +1,18 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Documents } from '../ports/documents';
+import { onSignOut } from '../stores/auth';
 
 const IOS_TYPES = { 'text/csv': 'public.comma-separated-values-text', 'application/json': 'public.json' };
+
+const sharedFolder = new Directory(Paths.cache, 'shared');
+
+function forgetSharedFile(): void {
+  if (sharedFolder.exists) sharedFolder.delete();
+}
+onSignOut(forgetSharedFile);
 
 export const documents: Documents = {
   async pick() {
@@ -15,8 +23,10 @@ export const documents: Documents = {
     return { name: asset.name, sizeBytes: file.size, read: () => file.arrayBuffer() };
   },
   async shareFile({ name, mimeType, bytes }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    // The other app may read the file after the sheet has closed, so it stays until the next one or the sign-out.
+    forgetSharedFile();
+    const file = new File(sharedFolder, name);
+    file.create({ intermediates: true });
     file.write(bytes);
     await shareAsync(file.uri, { mimeType, UTI: IOS_TYPES[mimeType] });
   },

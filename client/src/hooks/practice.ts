@@ -6,7 +6,7 @@ import { failureCode, type FailureCode } from '../core/failure';
 import { progressService } from '../services/progress';
 import { useIsOnline } from '../stores/connection';
 import { usePracticeStore } from '../stores/practice';
-import { keyOf, refreshData } from './serverData';
+import { refreshData } from './serverData';
 
 const RETRY_MS = 30_000;
 const FINAL_REFUSALS: FailureCode[] = ['not_found', 'invalid_input'];
@@ -38,10 +38,6 @@ async function deliver(client: QueryClient, practice: NewPractice): Promise<void
     if (!FINAL_REFUSALS.includes(failureCode(error))) return;
   }
   usePracticeStore.setState(({ unsent }) => ({ unsent: unsent.filter(({ id }) => id !== practice.id) }));
-
-  // Back online, Progress may be loading for the first time, and a refresh alone would settle for that older answer.
-  await client.cancelQueries({ queryKey: keyOf(progressService.summary) });
-  await client.cancelQueries({ queryKey: keyOf(progressService.timeline) });
   await refreshData(client);
 }
 

@@ -9,6 +9,7 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryClient,
+  type QueryFilters,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -86,8 +87,11 @@ export function usePagedData<R extends Route>(
 }
 
 /** Reloads what is on screen, and marks the rest to reload when it is shown. */
-export function refreshData(client: QueryClient): Promise<void> {
-  return client.invalidateQueries({ predicate: (query) => !query.meta?.isSteady });
+export async function refreshData(client: QueryClient): Promise<void> {
+  const unsteady: QueryFilters = { predicate: (query) => !query.meta?.isSteady };
+  // A first load that is under way wouldn't restart by itself, and its answer may be from before the change.
+  await client.cancelQueries(unsteady);
+  await client.invalidateQueries(unsteady);
 }
 
 interface ChangeOptions<Input, Reply> {

@@ -3,7 +3,8 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Context } from '../core/context';
 import { guard } from '../middleware/access';
 import { answerErrors } from '../middleware/errors';
@@ -12,6 +13,12 @@ import type { Endpoint } from './endpoint';
 import { endpoints } from './endpoints';
 
 const MAX_JSON_BYTES = 64 * 1024;
+
+/** Parsing a reply drops what its schema doesn't name. The schema is compiled when it is first needed. */
+function serializerOf(schema: z.ZodType): (reply: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+}
 
 function register(app: FastifyInstance, context: Context, { route, handle }: Endpoint): void {
   app.route({
@@ -46,7 +53,7 @@ export async function createApi(context: Context): Promise<FastifyInstance> {
   const { TRUSTED_PROXIES } = context.settings;
   const app = Fastify({ bodyLimit: MAX_JSON_BYTES, trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerOf(schema));
   app.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
   app.decorateRequest('caller', null);
   answerErrors(app, context.log);

@@ -1,6 +1,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addMinutes } from 'date-fns';
 import { Refusal } from './refusal';
+import { remembered } from './remembered';
 
 export function requireKnownTimezone(timeZone: string): void {
   try {
@@ -10,8 +11,16 @@ export function requireKnownTimezone(timeZone: string): void {
   }
 }
 
+const QUARTER_HOUR_MS = 15 * 60 * 1000;
+
+// Asking Intl is slow, and clocks change only on a quarter hour.
+const offsetIn = remembered((zoneAndQuarter) => {
+  const [timezone = '', quarter] = zoneAndQuarter.split(' ');
+  return tzOffset(timezone, new Date(Number(quarter) * QUARTER_HOUR_MS));
+});
+
 export function utcOffsetMin(timezone: string, at: Date): number {
-  return tzOffset(timezone, at);
+  return offsetIn(`${timezone} ${Math.floor(at.getTime() / QUARTER_HOUR_MS)}`);
 }
 
 /** The moment when a wall clock in `timezone` shows `2027-03-23T19:00`, or the day `2027-03-23` begins. */

@@ -1,4 +1,4 @@
-import { fork } from 'node:child_process';
+import { execFileSync, fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import type { BillingProvider } from '@eightcount/server/src/ports/billing';
@@ -18,12 +18,16 @@ export interface ServerProcess {
 
 interface Options {
   part: 'api' | 'worker' | 'all';
-  /** Without it, the production entry runs. */
+  /** Without it, the production entry runs, which `buildServer` must have built. */
   billing?: BillingProvider;
   settings?: Record<string, string>;
 }
 
 const KEPT_OUTPUT = 20_000;
+
+export function buildServer(): void {
+  execFileSync(process.execPath, [path.join(ROOT_DIR, 'server/build.mjs')]);
+}
 
 /** Starts one more server process, on the database, media and mailbox of `sibling`. */
 export async function startProcess(sibling: DevServer, { part, billing, settings }: Options): Promise<ServerProcess> {
@@ -31,7 +35,7 @@ export async function startProcess(sibling: DevServer, { part, billing, settings
   const url = `http://127.0.0.1:${PORT}`;
   const { DATABASE_URL, MEDIA_DIR, SMTP_URL } = sibling.context.settings;
 
-  const child = fork(path.join(ROOT_DIR, billing ? 'dev/server/childServer.ts' : 'server/src/main.ts'), [part], {
+  const child = fork(path.join(ROOT_DIR, billing ? 'dev/server/childServer.ts' : 'server/dist/main.js'), [part], {
     env: {
       PATH: process.env.PATH,
       ...DEV_SETTINGS,
@@ -42,7 +46,7 @@ export async function startProcess(sibling: DevServer, { part, billing, settings
       PUBLIC_URL: url,
       ...settings,
     },
-    execArgv: ['--import', 'tsx'],
+    execArgv: billing ? ['--import', 'tsx'] : [],
     serialization: 'advanced',
     silent: true,
   });

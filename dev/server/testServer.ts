@@ -84,6 +84,8 @@ export async function startTestServer(database: string, template?: string): Prom
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
   });
   registerEndpoints(server.api, server.context, testEndpoints(server));
+  // A test process that is busy compiling wouldn't notice that its idle connection was closed.
+  server.api.server.keepAliveTimeout = 0;
   await server.listen();
 
   return {

@@ -4,7 +4,7 @@ import { SetupError } from './config/settings';
 import { loadPostalFile } from './controllers/places/loadPostal';
 import { openDatabase, openPool } from './core/database';
 import { createLog } from './core/log';
-import { migrate } from './core/migrate';
+import { migrate } from './migrate';
 import { hasPlaces } from './queries/places/load';
 
 async function main(fileName: string | undefined): Promise<void> {

@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 export async function migrate(databaseUrl: string, log: Logger): Promise<void> {
   await runner({
     databaseUrl,
-    dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
+    dir: fileURLToPath(new URL('../migrations', import.meta.url)),
     direction: 'up',
     migrationsTable: 'migrations',
     advisoryLockMode: 'wait',

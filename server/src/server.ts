@@ -12,7 +12,7 @@ import { loadBundledPlaces } from './controllers/places/loadBundled';
 import type { Context, HandedIn } from './core/context';
 import { openDatabase, openPool } from './core/database';
 import { createLog } from './core/log';
-import { migrate } from './core/migrate';
+import { migrate } from './migrate';
 import { inTransaction } from './core/transaction';
 import { jobs } from './jobs';
 import { startWorker, type Worker } from './jobs/worker';

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import * as downloadHooks from '@eightcount/client/src/hooks/downloads';
 import * as reactionHooks from '@eightcount/client/src/hooks/reactions';
+import { videoService } from '@eightcount/client/src/services/videos';
 import { authRoutes } from '@eightcount/contract/routes/auth';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { afterEach, expect, jest, test } from '@jest/globals';
@@ -88,12 +89,17 @@ test('a like is stored, and redraws only its own card', async () => {
 test('a like shows at once, and is undone when the server refuses it', async () => {
   const { teacher, videos } = await openFeed();
   await teacher.call(videoRoutes.remove, { params: { id: videos[0].id } });
-  const likeDraws = jest.spyOn(reactionHooks, 'useLike');
+  const { like } = videoService;
+  let letThrough;
+  const heldBack = new Promise((resolve) => (letThrough = resolve));
+  jest.spyOn(videoService, 'like').mockImplementation((input) => heldBack.then(() => like(input)));
 
   await tap('Like');
+  expect(await screen.findByRole('checkbox', { name: 'Like', checked: true })).toBeOnTheScreen();
 
+  letThrough();
   await findText('This is no longer available.');
-  await waitFor(() => expect(likeDraws.mock.results.map(({ value }) => value.isOn)).toEqual([true, false]));
+  expect(await screen.findByRole('checkbox', { name: 'Like', checked: false })).toBeOnTheScreen();
 });
 
 test("a follow shows on all of the creator's videos", async () => {

@@ -4,14 +4,9 @@ import type { MultipartFile } from '@fastify/multipart';
 import type { UploadPart } from '../controllers/videos/upload';
 import { Refusal } from '../core/refusal';
 import type { Http } from './endpoint';
+import { explainFormError } from './formErrors';
 
 const ROOM_FOR_FIELDS_BYTES = 100_000;
-
-/** The parser's errors about its limits carry a status. Those without one mean that the form broke off. */
-function toRefusal(error: unknown): unknown {
-  const isExplained = error instanceof Refusal || (error instanceof Error && 'statusCode' in error);
-  return isExplained ? error : new Refusal('upload_interrupted');
-}
 
 /** The parser cuts an oversize file off in silence. This makes it fail, so that no store keeps it. */
 async function* wholeFile(file: MultipartFile['file']): AsyncGenerator<Buffer> {
@@ -19,7 +14,7 @@ async function* wholeFile(file: MultipartFile['file']): AsyncGenerator<Buffer> {
   try {
     yield* file;
   } catch (error) {
-    throw toRefusal(error);
+    throw explainFormError(error);
   }
 }
 
@@ -35,7 +30,7 @@ export async function* uploadedVideo({ request }: Http): AsyncGenerator<UploadPa
       else yield { name: part.fieldname, value: part.value };
     }
   } catch (error) {
-    throw toRefusal(error);
+    throw explainFormError(error);
   } finally {
     // A phone reads no reply until it has sent everything, so after a refusal the rest is read and dropped.
     request.raw.unpipe().resume();

@@ -56,7 +56,7 @@ function Handle({ edge, trim, pointsPerSec, onMove }: HandleProps): ReactNode {
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t(label)}
         aria-valuetext={playTime(seconds)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

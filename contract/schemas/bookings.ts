@@ -9,10 +9,10 @@ export const bookingStatus = z.enum(['pending_payment', 'confirmed', 'waitlisted
 export type BookingStatus = z.output<typeof bookingStatus>;
 
 /** A dancer cancels a ticket, but withdraws from a waitlist, an offer or an unpaid hold. */
-export const cancelReason = z.enum(['by_dancer', 'by_studio', 'withdrawn', 'expired', 'waitlist_closed']);
+const cancelReason = z.enum(['by_dancer', 'by_studio', 'withdrawn', 'expired', 'waitlist_closed']);
 export type CancelReason = z.output<typeof cancelReason>;
 
-export const returned = z.enum(['credit', 'refund', 'nothing']);
+const returned = z.enum(['credit', 'refund', 'nothing']);
 export type Returned = z.output<typeof returned>;
 
 export const booking = z.object({

@@ -21,7 +21,7 @@ export const rosterEntry = z.object({
 });
 export type RosterEntry = z.output<typeof rosterEntry>;
 
-export const doorObstacle = z.enum(['check_in_not_allowed', 'check_in_too_early', 'check_in_too_late']);
+const doorObstacle = z.enum(['check_in_not_allowed', 'check_in_too_early', 'check_in_too_late']);
 export type DoorObstacle = z.output<typeof doorObstacle>;
 
 /** It comes whole, so that the door can count and search it. The waitlist is in the order of its line. */

@@ -12,7 +12,7 @@ export const importQuery = z.object({ preview: z.enum(['true', 'false']).default
 const line = z.int();
 
 /** Worded by the server, in the owner's language. */
-export const importProblem = z.object({ line, code: z.string(), message: z.string() });
+const importProblem = z.object({ line, code: z.string(), message: z.string() });
 export type ImportProblem = z.output<typeof importProblem>;
 
 export const importedClass = z.object({

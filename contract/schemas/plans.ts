@@ -8,14 +8,14 @@ export const MAX_CREDITS = 1000;
 export const planKind = z.enum(['membership', 'pack']);
 export type PlanKind = z.output<typeof planKind>;
 
-export const subscriptionStatus = z.enum(['active', 'past_due', 'cancelling', 'ended']);
+const subscriptionStatus = z.enum(['active', 'past_due', 'cancelling', 'ended']);
 export type SubscriptionStatus = z.output<typeof subscriptionStatus>;
 
 /** `return` is a pack of credits that came back too late for the pass that they were taken from. */
-export const passSource = z.enum(['purchase', 'grant', 'return']);
+const passSource = z.enum(['purchase', 'grant', 'return']);
 export type PassSource = z.output<typeof passSource>;
 
-export const creditReason = z.enum(['purchase', 'grant', 'renewal', 'booking', 'return', 'adjustment', 'expiry']);
+const creditReason = z.enum(['purchase', 'grant', 'renewal', 'booking', 'return', 'adjustment', 'expiry']);
 export type CreditReason = z.output<typeof creditReason>;
 
 export const plan = z.object({

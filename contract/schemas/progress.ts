@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant, localDate, text } from './common';
 
-export const entryType = z.enum(['class', 'practice', 'note']);
+const entryType = z.enum(['class', 'practice', 'note']);
 export type EntryType = z.output<typeof entryType>;
 
 /** Enough of a video to recognise it and open it. */

@@ -10,7 +10,7 @@ export type Level = z.output<typeof level>;
 export const sessionKind = z.enum(['class', 'workshop', 'event']);
 export type SessionKind = z.output<typeof sessionKind>;
 
-export const sessionStatus = z.enum(['scheduled', 'cancelled', 'completed']);
+const sessionStatus = z.enum(['scheduled', 'cancelled', 'completed']);
 export type SessionStatus = z.output<typeof sessionStatus>;
 
 export const session = z.object({

@@ -2,8 +2,8 @@ import { importRoutes } from '@eightcount/contract/routes/imports';
 import type { ImportKind } from '@eightcount/contract/schemas/imports';
 import type { TestStudio } from './studios';
 
-export const TIMETABLE_HEADER = 'Title,Style,Level,Day,Start,Minutes,Room,Capacity,Price,Teacher';
-export const CLIENTS_HEADER = 'Name,Email,Credits,Valid until';
+const TIMETABLE_HEADER = 'Title,Style,Level,Day,Start,Minutes,Room,Capacity,Price,Teacher';
+const CLIENTS_HEADER = 'Name,Email,Credits,Valid until';
 
 export const aTimetable = (...lines: string[]) => [TIMETABLE_HEADER, ...lines].join('\n');
 export const aClientList = (...lines: string[]) => [CLIENTS_HEADER, ...lines].join('\n');

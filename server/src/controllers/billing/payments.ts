@@ -3,7 +3,7 @@ import type { Transaction } from '../../core/transaction';
 import { findPayment, insertPayment, type PaymentRow } from '../../queries/billing/payments';
 import { lockName } from '../../queries/system/locks';
 
-export type NewPayment = Omit<NewRow<'payments'>, 'id' | 'createdAt'> & { createdAt?: Date };
+type NewPayment = Omit<NewRow<'payments'>, 'id' | 'createdAt'> & { createdAt?: Date };
 
 /** Whether a receipt is still unused. Others who ask wait until this transaction ends, so it buys one thing once. */
 export async function claimReceipt({ db }: Transaction, providerRef: string): Promise<boolean> {

@@ -12,7 +12,7 @@ import { groupBy, takingsOf } from './sums';
 
 const MAX_BOOKINGS = 100_000;
 
-export interface ExportScope extends ReportScope {
+interface ExportScope extends ReportScope {
   t: Translate;
 }
 

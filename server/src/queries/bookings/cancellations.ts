@@ -49,7 +49,7 @@ export function listFutureBookingsOf(db: Database, userId: string, now: Date): P
     .execute();
 }
 
-export interface BookingImpact {
+interface BookingImpact {
   /** Those with an active booking, the waitlist included. Each is counted once. */
   people: number;
   refunds: number;

@@ -1,6 +1,6 @@
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
+import { pagedBy, type Paging } from '../pagedBy';
 import { anyContains } from './matches';
 
 const acceptedGrants = sql`
@@ -8,7 +8,7 @@ const acceptedGrants = sql`
 `;
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely derives the row's type from this.
-export function selectClients(db: Database, studioId: string) {
+function selectClients(db: Database, studioId: string) {
   return db
     .selectFrom('studioClients')
     .innerJoin('users', 'users.id', 'studioClients.userId')
@@ -28,7 +28,7 @@ export function findClient(db: Database, studioId: string, userId: string): Prom
 export function searchClients(
   db: Database,
   studioId: string,
-  { q, after, limit }: { q: string; after?: Position; limit: number },
+  { q, ...paging }: Paging & { q: string },
 ): Promise<ClientRow[]> {
   let query = selectClients(db, studioId);
   if (q) {
@@ -37,12 +37,5 @@ export function searchClients(
       or exists (select from ${acceptedGrants} and ${anyContains(['passGrants.clientName', 'passGrants.email'], q)})
     )`);
   }
-  if (after) {
-    query = query.where(sql<boolean>`(studio_clients.created_at, studio_clients.user_id) < (${after.at}, ${after.id})`);
-  }
-  return query
-    .orderBy('studioClients.createdAt', 'desc')
-    .orderBy('studioClients.userId', 'desc')
-    .limit(limit)
-    .execute();
+  return query.$call(pagedBy('studioClients.createdAt', 'studioClients.userId', 'desc', paging)).execute();
 }

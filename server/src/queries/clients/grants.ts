@@ -1,13 +1,13 @@
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import type { Row, RowChanges } from '../../core/tables';
 import { anyOf } from '../anyOf';
+import { pagedBy, type Paging } from '../pagedBy';
 import { STUDIO_COLUMNS } from '../plans/details';
 import { anyContains } from './matches';
 
 export type GrantRow = Row<'passGrants'>;
-export type TypedGrant = Omit<GrantRow, 'id' | 'studioId' | 'acceptedBy' | 'isDeclined' | 'createdAt'>;
+type TypedGrant = Omit<GrantRow, 'id' | 'studioId' | 'acceptedBy' | 'isDeclined' | 'createdAt'>;
 
 /** One statement with three parameters, however many grants there are. */
 export async function insertGrants(
@@ -44,19 +44,14 @@ export async function listImportedEmails(db: Database, studioId: string): Promis
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely derives the row's type from this.
-function selectWaiting(db: Database, { after, limit }: { after?: Position; limit: number }) {
-  const query = db
+function selectWaiting(db: Database, paging: Paging) {
+  return db
     .selectFrom('passGrants')
     .innerJoin('studios', 'studios.id', 'passGrants.studioId')
     .selectAll('passGrants')
     .select(STUDIO_COLUMNS)
     .where('passGrants.acceptedBy', 'is', null)
-    .orderBy('passGrants.createdAt', 'desc')
-    .orderBy('passGrants.id', 'desc')
-    .limit(limit);
-  return after
-    ? query.where(sql<boolean>`(pass_grants.created_at, pass_grants.id) < (${after.at}, ${after.id})`)
-    : query;
+    .$call(pagedBy('passGrants.createdAt', 'passGrants.id', 'desc', paging));
 }
 
 export type GrantDetails = InferResult<ReturnType<typeof selectWaiting>>[number];
@@ -65,18 +60,18 @@ export type GrantDetails = InferResult<ReturnType<typeof selectWaiting>>[number]
 export function searchWaitingGrants(
   db: Database,
   studioId: string,
-  { q, ...page }: { q: string; after?: Position; limit: number },
+  { q, ...paging }: Paging & { q: string },
 ): Promise<GrantDetails[]> {
-  const query = selectWaiting(db, page).where('passGrants.studioId', '=', studioId);
+  const query = selectWaiting(db, paging).where('passGrants.studioId', '=', studioId);
   return (q ? query.where(anyContains(['passGrants.clientName', 'passGrants.email'], q)) : query).execute();
 }
 
 export function listGrantsOfferedTo(
   db: Database,
   userId: string,
-  { now, ...page }: { now: Date; after?: Position; limit: number },
+  { now, ...paging }: Paging & { now: Date },
 ): Promise<GrantDetails[]> {
-  return selectWaiting(db, page)
+  return selectWaiting(db, paging)
     .where('passGrants.email', '=', db.selectFrom('users').select('email').where('id', '=', userId))
     .where('passGrants.isDeclined', '=', false)
     .where('passGrants.periodEnd', '>', now)

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import type { Row } from '../../core/tables';
 import { anyOf } from '../anyOf';
+import { pagedBy, type Paging } from '../pagedBy';
 
 export type VisitRow = Pick<Row<'bookings'>, 'id' | 'sessionId' | 'status' | 'payMethod'> &
   Pick<Row<'sessions'>, 'title' | 'startsAt'> & { timezone: string };
@@ -28,20 +28,15 @@ export function countVisits(db: Database, studioId: string, userIds: string[]): 
 }
 
 /** Latest first. */
-export function listBookingsAt(
-  db: Database,
-  studioId: string,
-  userId: string,
-  { after, limit }: { after?: Position; limit: number },
-): Promise<VisitRow[]> {
-  let query = db
+export function listBookingsAt(db: Database, studioId: string, userId: string, paging: Paging): Promise<VisitRow[]> {
+  return db
     .selectFrom('bookings')
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
     .innerJoin('studios', 'studios.id', 'sessions.studioId')
     .select(['bookings.id', 'bookings.sessionId', 'bookings.status', 'bookings.payMethod'])
     .select(['sessions.title', 'sessions.startsAt', 'studios.timezone'])
     .where('bookings.userId', '=', userId)
-    .where('sessions.studioId', '=', studioId);
-  if (after) query = query.where(sql<boolean>`(sessions.starts_at, bookings.id) < (${after.at}, ${after.id})`);
-  return query.orderBy('sessions.startsAt', 'desc').orderBy('bookings.id', 'desc').limit(limit).execute();
+    .where('sessions.studioId', '=', studioId)
+    .$call(pagedBy('sessions.startsAt', 'bookings.id', 'desc', paging))
+    .execute();
 }

@@ -2,7 +2,7 @@ import type { Attendance } from '@eightcount/contract/schemas/door';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 
-export interface AttendanceChange {
+interface AttendanceChange {
   status: Attendance;
   staffId: string | null;
   at: Date;

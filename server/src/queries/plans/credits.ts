@@ -1,8 +1,8 @@
 import type { CreditReason } from '@eightcount/contract/schemas/plans';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import type { Row } from '../../core/tables';
+import type { Paging } from '../pagedBy';
 
 export interface CreditChange {
   subscriptionId: string;
@@ -39,7 +39,7 @@ export async function applyCreditChanges(db: Database, changes: CreditChange[], 
 export function listCreditChanges(
   db: Database,
   subscriptionId: string,
-  { after, limit }: { after?: Position; limit: number },
+  { after, limit }: Paging,
 ): Promise<(Row<'creditChanges'> & { sessionTitle: string | null })[]> {
   let query = db
     .selectFrom('creditChanges')

@@ -1,7 +1,7 @@
-import { sql, type InferResult } from 'kysely';
+import type { InferResult } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import { anyOf } from '../anyOf';
+import { pagedBy, type Paging } from '../pagedBy';
 
 /** What a reply shows of the studio behind a pass or a grant. */
 export const STUDIO_COLUMNS = [
@@ -33,15 +33,13 @@ export function findPassDetails(db: Database, id: string): Promise<PassDetails |
 export function listPassesOf(
   db: Database,
   userId: string,
-  { studioId, hasEnded, after, limit }: { studioId?: string; hasEnded: boolean; after?: Position; limit: number },
+  { studioId, hasEnded, ...paging }: Paging & { studioId?: string; hasEnded: boolean },
 ): Promise<PassDetails[]> {
   let query = selectPassDetails(db)
     .where('subscriptions.userId', '=', userId)
     .where('subscriptions.status', hasEnded ? '=' : '<>', 'ended');
   if (studioId) query = query.where('subscriptions.studioId', '=', studioId);
-  if (after)
-    query = query.where(sql<boolean>`(subscriptions.created_at, subscriptions.id) < (${after.at}, ${after.id})`);
-  return query.orderBy('subscriptions.createdAt', 'desc').orderBy('subscriptions.id', 'desc').limit(limit).execute();
+  return query.$call(pagedBy('subscriptions.createdAt', 'subscriptions.id', 'desc', paging)).execute();
 }
 
 /** The one that ends soonest comes first. */

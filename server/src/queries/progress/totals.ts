@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 import { bucketOf } from '../bucketOf';
 
-export interface ProgressTotals {
+interface ProgressTotals {
   classes: number;
   videos: number;
   practiceSeconds: number;

@@ -1,13 +1,12 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import type { Row } from '../../core/tables';
+import type { Paging } from '../pagedBy';
 import { bookingCounts, type BookingCounts } from './sessions';
 
 export type VideoScope = { creatorId: string } | { studioId: string };
 
-export interface VideoFiguresRow
-  extends Pick<Row<'videos'>, 'id' | 'caption' | 'thumbKey' | 'createdAt'>, BookingCounts {
+interface VideoFiguresRow extends Pick<Row<'videos'>, 'id' | 'caption' | 'thumbKey' | 'createdAt'>, BookingCounts {
   creatorName: string;
   dancersPractised: number;
 }
@@ -26,7 +25,7 @@ function videosIn(scope: VideoScope): RawBuilder<unknown> {
 export async function listVideoFigures(
   db: Database,
   scope: VideoScope,
-  { after, limit }: { after?: Position; limit: number },
+  { after, limit }: Paging,
 ): Promise<VideoFiguresRow[]> {
   const { rows } = await sql<VideoFiguresRow>`
     with page as (

@@ -1,29 +1,8 @@
 import { MAX_DURATION_MIN } from '@eightcount/contract/schemas/sessions';
 import { subMinutes } from 'date-fns';
-import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
+import { pagedBy, type Paging } from '../pagedBy';
 import { selectSessionDetails, type SessionDetails } from './details';
-
-interface Paging {
-  after?: Position;
-  limit: number;
-}
-
-function pageByStart(
-  query: ReturnType<typeof selectSessionDetails>,
-  direction: 'asc' | 'desc',
-  { after, limit }: Paging,
-): Promise<SessionDetails[]> {
-  const rest = after
-    ? query.where(
-        sql`(sessions.starts_at, sessions.id)`,
-        direction === 'asc' ? '>' : '<',
-        sql`(${after.at}, ${after.id})`,
-      )
-    : query;
-  return rest.orderBy('sessions.startsAt', direction).orderBy('sessions.id', direction).limit(limit).execute();
-}
 
 export function listSessionsBetween(
   db: Database,
@@ -31,11 +10,12 @@ export function listSessionsBetween(
   { from, to }: { from: Date; to: Date },
   paging: Paging,
 ): Promise<SessionDetails[]> {
-  const query = selectSessionDetails(db)
+  return selectSessionDetails(db)
     .where('sessions.studioId', '=', studioId)
     .where('sessions.startsAt', '>=', from)
-    .where('sessions.startsAt', '<', to);
-  return pageByStart(query, 'asc', paging);
+    .where('sessions.startsAt', '<', to)
+    .$call(pagedBy('sessions.startsAt', 'sessions.id', 'asc', paging))
+    .execute();
 }
 
 /** Only at studios that the teacher still belongs to. A session is upcoming until it ends. */
@@ -55,5 +35,7 @@ export function listSessionsTaughtBy(
     .where('sessions.endsAt', '>', now)
     .where('sessions.startsAt', '>', subMinutes(now, MAX_DURATION_MIN));
   const past = taught.where('sessions.endsAt', '<=', now).where('sessions.startsAt', '<', now);
-  return isUpcoming ? pageByStart(upcoming, 'asc', paging) : pageByStart(past, 'desc', paging);
+  return (isUpcoming ? upcoming : past)
+    .$call(pagedBy('sessions.startsAt', 'sessions.id', isUpcoming ? 'asc' : 'desc', paging))
+    .execute();
 }

@@ -4,7 +4,7 @@ import type { Problem } from './problems';
 import { fold, meaningOf } from './words';
 
 /** The comma-separated names that each column may have. Where a file has several, the earliest counts. */
-export type ColumnNames<Column extends string> = Record<Column, string>;
+type ColumnNames<Column extends string> = Record<Column, string>;
 
 export interface Table<Column extends string> {
   headerLine: number;

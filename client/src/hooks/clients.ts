@@ -18,6 +18,11 @@ export function useClients(studioId: string, q: string): PagedData<Client> {
   return usePagedData(clientService.list, { params: { id: studioId }, query: { q } }, { keepPrevious: true });
 }
 
+/** True while nobody has booked at the studio or holds one of its passes. */
+export function useHasNoClients(studioId: string): boolean {
+  return useData(clientService.list, { params: { id: studioId }, query: { limit: 1 } }).data?.items.length === 0;
+}
+
 export function useClient(studioId: string, userId: string): Data<Client> {
   return useData(clientService.get, { params: { id: studioId, userId } });
 }

@@ -1,3 +1,4 @@
+import { addLocalDays } from '@eightcount/contract/rules/localDates';
 import type { Page } from '@eightcount/contract/schemas/common';
 import type {
   Closure,
@@ -12,7 +13,9 @@ import type {
   SessionEdit,
   TeachingQuery,
 } from '@eightcount/contract/schemas/sessions';
+import type { Studio } from '@eightcount/contract/schemas/studios';
 import { useQueryClient } from '@tanstack/react-query';
+import { today } from '../core/wallClock';
 import { sessionService } from '../services/sessions';
 import { useAllPages } from './allPages';
 import { useWatchedSession } from './live';
@@ -26,6 +29,13 @@ export function useSession(id: string): Data<Session> {
 
 export function useSchedule(id: string, days: DayRange): PagedData<Session> {
   return useAllPages(usePagedData(sessionService.schedule, { params: { id }, query: { ...days, limit: 100 } }));
+}
+
+/** The studio's first session within a year from today, if it has one. */
+export function useNextSession({ id, utcOffsetMin }: Studio): Data<Page<Session>> {
+  const firstDay = today(utcOffsetMin);
+  const query = { firstDay, lastDay: addLocalDays(firstDay, 365), limit: 1 };
+  return useData(sessionService.schedule, { params: { id }, query });
 }
 
 export function useTeachingSchedule(when: TeachingQuery['when']): PagedData<Session> {

@@ -100,6 +100,10 @@ export function useInvitations(): Data<Page<Invitation>> {
   return useData(studioService.invitations, {});
 }
 
+export function useOpenInvitations(): Invitation[] {
+  return useInvitations().data?.items.filter(({ status }) => status === 'invited') ?? [];
+}
+
 export function useAcceptInvitation(): Change<string> {
   return useChange((id) => studioService.acceptInvitation({ params: { id } }));
 }

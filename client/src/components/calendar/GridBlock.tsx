@@ -13,10 +13,12 @@ export const SLOT_COLORS = {
   cancelled: 'bg-slot-cancelled',
 } as const;
 
-const LINE_HEIGHT = 15;
-const PADDING = 6;
+const BLOCK_TEXT = { variant: 'caption', color: 'white', maxFontSizeMultiplier: 1.2 } as const;
+const LINE_HEIGHT = 16;
+const PADDING = 12;
+const TITLE_LINES = 2;
 
-function slotOf({ status, isMoved, kind }: GridSession): keyof typeof SLOT_COLORS {
+export function slotOf({ status, isMoved, kind }: GridSession): keyof typeof SLOT_COLORS {
   if (status === 'cancelled') return 'cancelled';
   if (isMoved) return 'moved';
   return kind === 'class' ? 'class' : 'event';
@@ -25,49 +27,40 @@ function slotOf({ status, isMoved, kind }: GridSession): keyof typeof SLOT_COLOR
 interface SessionBlockProps {
   session: GridSession;
   height: number;
-  /** A sliver is too narrow for words, so its title runs downwards. */
-  width: 'sliver' | 'column' | 'wide';
   onPress(): void;
 }
 
-export function SessionBlock({ session, height, width, onPress }: SessionBlockProps): ReactNode {
+export function SessionBlock({ session, height, onPress }: SessionBlockProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { title, roomName } = session;
   const slot = slotOf(session);
   const start = localStartOf(session);
-  const state = (slot === 'cancelled' || slot === 'moved') && t(slot);
-  const isSliver = width === 'sliver';
+  const state = slot === 'cancelled' || slot === 'moved' ? t(slot) : null;
 
-  // In a column each word has its own line, since wrapping would break a long one in the middle.
-  const lines = { sliver: [title], column: title.split(/\s+/), wide: [title, format.time(start), state, roomName] }[
-    width
-  ]
-    .filter(Boolean)
-    .slice(0, Math.floor((height - PADDING) / LINE_HEIGHT));
+  // A short block gives its lines to the title first.
+  const lineCount = Math.floor((height - PADDING) / LINE_HEIGHT);
+  const facts = [state, format.time(start), roomName].filter(Boolean).slice(0, lineCount - TITLE_LINES);
 
   return (
     <Pressable
       role="button"
       aria-label={[title, format.dayAndTime(start), state].filter(Boolean).join(', ')}
+      accessibilityHint={roomName ?? undefined}
       onPress={() => onPress()}
-      className={`flex-1 overflow-hidden rounded-md border border-glass active:opacity-70 ${SLOT_COLORS[slot]} ${isSliver ? 'items-center justify-center' : ''}`}
+      className="flex-1 p-px active:opacity-70"
     >
-      <View
-        className={width === 'wide' ? 'px-2 py-1' : 'p-px'}
-        style={isSliver && { width: height - PADDING, transform: [{ rotate: '90deg' }] }}
-      >
-        {lines.map((line, index) => (
-          <Text
-            key={index}
-            variant="caption"
-            color="white"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            className={slot === 'cancelled' && line !== state ? 'line-through' : ''}
-            style={{ fontSize: width === 'wide' && index === 0 ? 13 : 11, lineHeight: LINE_HEIGHT }}
-          >
-            {line}
+      <View className={`flex-1 overflow-hidden rounded-lg border border-glass py-1 pl-1 ${SLOT_COLORS[slot]}`}>
+        <Text
+          {...BLOCK_TEXT}
+          numberOfLines={lineCount - facts.length}
+          className={slot === 'cancelled' ? 'line-through' : ''}
+        >
+          {title}
+        </Text>
+        {facts.map((fact, index) => (
+          <Text key={index} {...BLOCK_TEXT} numberOfLines={1} style={{ fontWeight: 'normal' }}>
+            {fact}
           </Text>
         ))}
       </View>
@@ -89,11 +82,16 @@ export function CrowdBlock({ sessions, onPress }: CrowdBlockProps): ReactNode {
       role="button"
       aria-label={t('grid.crowd', { count: sessions.length, time: format.dayAndTime(localStartOf(sessions[0])) })}
       onPress={() => onPress()}
-      className="flex-1 items-center justify-center rounded-md bg-panel active:opacity-70"
+      className="flex-1 p-px active:opacity-70"
     >
-      <Text variant="strong" maxFontSizeMultiplier={1.2}>
-        {sessions.length}
-      </Text>
+      <View className="flex-1 items-center justify-center overflow-hidden rounded-lg bg-panel">
+        <Text variant="strong" maxFontSizeMultiplier={1.2}>
+          {sessions.length}
+        </Text>
+        <Text {...BLOCK_TEXT} color="ink">
+          {t('grid.sessions')}
+        </Text>
+      </View>
     </Pressable>
   );
 }

@@ -1,140 +1,77 @@
-import { addLocalDays } from '@eightcount/contract/rules/localDates';
+import { mondayOf } from '@eightcount/contract/rules/localDates';
 import { isClosedOn } from '@eightcount/contract/rules/schedule';
 import type { DayRange } from '@eightcount/contract/schemas/sessions';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useFormat } from '../../core/format';
-import { dateOf, localStartOf, today } from '../../core/wallClock';
-import { Text } from '../text/Text';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Animated, ScrollView, View } from 'react-native';
+import { useNow } from '../../core/timers';
+import { dateOf, wallClock } from '../../core/wallClock';
+import { DayHeading, HOUR_GUTTER, HourLines } from './axes';
 import { DayColumn, type GridCallbacks } from './DayColumn';
-import { heightOf, HOUR_HEIGHT, layOutDay, timeOfHour, type Block, type GridSession } from './dayLayout';
-import { DayHeading, WeekSwitcher } from './WeekHeader';
-
-const USUAL_HOURS = { first: 8, last: 23 };
-const MAX_LANES = { week: 2, day: 4 };
-const HOUR_GUTTER = 38;
-const LEAD_IN_MIN = 180;
-const SWIPE_DISTANCE = 60;
+import { hoursOf, layOutWeek, type GridSession } from './dayLayout';
+import { useGridScroll } from './useGridScroll';
+import { WeekHeader } from './WeekHeader';
 
 interface Props<Item> extends GridCallbacks<Item> {
-  /** Those outside the week are left out. */
   sessions: Item[];
   monday: string;
+  /** A day of the week, or a day and time, to show first. Without it, today or else Monday. */
+  opensAt?: string;
   /** Whose clock the now-line follows. Without it, the phone's. */
   utcOffsetMin?: number;
   closures?: DayRange[];
   onWeekChange(monday: string): void;
 }
 
-const daysFrom = (monday: string): string[] => Array.from({ length: 7 }, (_, index) => addLocalDays(monday, index));
-
-function layOutDays<Item extends GridSession>(
-  sessions: Item[],
-  days: string[],
-): { day: string; blocks: Block<Item>[] }[] {
-  const byDay = new Map(days.map((day): [string, Item[]] => [day, []]));
-  for (const session of sessions) byDay.get(dateOf(localStartOf(session)))?.push(session);
-
-  const maxLanes = days.length === 1 ? MAX_LANES.day : MAX_LANES.week;
-  return [...byDay].map(([day, ofDay]) => ({ day, blocks: layOutDay(ofDay, maxLanes) }));
-}
-
-/** A little before the middle block, so that one Sunday morning doesn't push a week of evenings out of sight. */
-function busyStretchStart(blocks: Block<GridSession>[]): number | undefined {
-  const starts = blocks.map(({ start }) => start).sort((a, b) => a - b);
-  const middle = starts[Math.floor((starts.length - 1) / 2)] ?? 0;
-  return starts.find((start) => start >= middle - LEAD_IN_MIN);
-}
-
-function HourLines({ hours }: { hours: number[] }): ReactNode {
-  const format = useFormat();
-  // "7:00 PM" wouldn't fit the gutter, and "7 PM" does.
-  const labelOf = (hour: number): string => format.time(timeOfHour(hour)).replace(/:00(?=\s)/, '');
-
-  return hours.map((hour) => (
-    <View key={hour} aria-hidden className="border-t border-line" style={{ height: HOUR_HEIGHT }}>
-      <Text
-        variant="caption"
-        allowFontScaling={false}
-        className="text-center"
-        style={{ width: HOUR_GUTTER, fontSize: 11 }}
-      >
-        {labelOf(hour)}
-      </Text>
-    </View>
-  ));
-}
-
-/** A week by the hour, with its arrows and Today. A day's heading opens that day alone. It fills its parent and scrolls. */
+/** A week by the hour, which fills its parent. Seven readable days don't fit a phone, so they scroll sideways. */
 export function WeekGrid<Item extends GridSession>(props: Props<Item>): ReactNode {
-  const { sessions, monday, utcOffsetMin, closures = [], onWeekChange, ...callbacks } = props;
-  const scroller = useRef<ScrollView>(null);
-  const [pickedDay, setPickedDay] = useState<string>();
-  const openedDay = daysFrom(monday).find((day) => day === pickedDay);
-  const columns = useMemo(
-    () => layOutDays(sessions, openedDay ? [openedDay] : daysFrom(monday)),
-    [sessions, monday, openedDay],
-  );
+  const { sessions, monday, opensAt, utcOffsetMin, closures = [], onWeekChange, ...callbacks } = props;
+  const now = wallClock(useNow(60_000), utcOffsetMin);
+  const today = dateOf(now);
+  const columns = useMemo(() => layOutWeek(sessions, monday), [sessions, monday]);
+  const hours = hoursOf(columns);
 
-  const blocks = columns.flatMap((column) => column.blocks);
-  const firstHour = Math.min(USUAL_HOURS.first, ...blocks.map(({ start }) => Math.floor(start / 60)));
-  // A night that runs past midnight stays in the column of the day when it began.
-  const lastHour = Math.max(USUAL_HOURS.last, ...blocks.map(({ end }) => Math.ceil(end / 60)));
-  const hours = Array.from({ length: lastHour - firstHour }, (_, index) => firstHour + index);
-
-  const topMinute = openedDay ? blocks[0]?.start : busyStretchStart(blocks);
-  const scrollTop = topMinute === undefined ? null : heightOf(topMinute - firstHour * 60);
-  useEffect(() => {
-    if (scrollTop === null) return;
-    // By the next frame the hours are laid out, and there is something to scroll.
-    const frame = requestAnimationFrame(() => scroller.current?.scrollTo({ y: scrollTop, animated: false }));
-    return () => cancelAnimationFrame(frame);
-  }, [scrollTop]);
-
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    // The left edge belongs to the swipe that goes back.
-    .hitSlop({ left: -HOUR_GUTTER })
-    .activeOffsetX([-20, 20])
-    .failOffsetY([-15, 15])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) > SWIPE_DISTANCE) onWeekChange(addLocalDays(monday, translationX < 0 ? 7 : -7));
-    });
+  const firstShown = opensAt ?? (monday === mondayOf(today) ? today : monday);
+  const { hourScroller, dayScroller, showDay } = useGridScroll(columns, hours[0] ?? 0, firstShown);
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const [headingShift] = useState(() => Animated.multiply(scrollX, -1));
 
   return (
     <View className="flex-1">
-      <WeekSwitcher monday={monday} today={today(utcOffsetMin)} onWeekChange={onWeekChange} />
-      <View className="flex-row border-b border-line" style={{ paddingLeft: HOUR_GUTTER }}>
-        {daysFrom(monday).map((day) => (
-          <DayHeading
-            key={day}
-            day={day}
-            isToday={day === today(utcOffsetMin)}
-            isClosed={isClosedOn(closures, day)}
-            isOpened={day === openedDay}
-            onPress={() => setPickedDay(day === openedDay ? undefined : day)}
-          />
-        ))}
+      <WeekHeader monday={monday} today={today} columns={columns} onWeekChange={onWeekChange} onDayPress={showDay} />
+      <View className="mt-1.5 flex-row overflow-hidden" style={{ marginLeft: HOUR_GUTTER }}>
+        <Animated.View style={{ flexDirection: 'row', transform: [{ translateX: headingShift }] }}>
+          {columns.map(({ day, width }) => (
+            <DayHeading
+              key={day}
+              day={day}
+              width={width}
+              isToday={day === today}
+              isClosed={isClosedOn(closures, day)}
+            />
+          ))}
+        </Animated.View>
       </View>
-      <ScrollView ref={scroller} className="flex-1 bg-card">
-        <GestureDetector gesture={swipe}>
-          <View collapsable={false}>
-            <HourLines hours={hours} />
-            <View className="absolute inset-y-0 right-0 flex-row" style={{ left: HOUR_GUTTER }}>
-              {columns.map((column) => (
-                <DayColumn
-                  key={column.day}
-                  {...column}
-                  {...callbacks}
-                  hours={hours}
-                  utcOffsetMin={utcOffsetMin}
-                  isWide={openedDay !== undefined}
-                />
-              ))}
-            </View>
-          </View>
-        </GestureDetector>
+      <ScrollView ref={hourScroller} className="flex-1 border-t border-line bg-card">
+        <HourLines hours={hours} />
+        <Animated.ScrollView
+          ref={dayScroller}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={16}
+          onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { useNativeDriver: true })}
+          style={{ position: 'absolute', top: 0, bottom: 0, left: HOUR_GUTTER, right: 0 }}
+        >
+          {columns.map((column) => (
+            <DayColumn
+              key={column.day}
+              {...callbacks}
+              column={column}
+              hours={hours}
+              now={now}
+              isClosed={isClosedOn(closures, column.day)}
+            />
+          ))}
+        </Animated.ScrollView>
       </ScrollView>
     </View>
   );

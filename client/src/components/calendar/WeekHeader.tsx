@@ -2,73 +2,96 @@ import { addLocalDays, mondayOf } from '@eightcount/contract/rules/localDates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useFormat } from '../../core/format';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
+import type { Column, GridSession } from './dayLayout';
+import { SLOT_COLORS, slotOf } from './GridBlock';
 
-interface WeekSwitcherProps {
-  monday: string;
-  today: string;
-  onWeekChange(monday: string): void;
-}
+const BACK_SWIPE_EDGE = 40;
+const SWIPE_DISTANCE = 60;
 
-export function WeekSwitcher({ monday, today, onWeekChange }: WeekSwitcherProps): ReactNode {
-  const { t } = useTranslation('sessions');
-  const format = useFormat();
-  const [first, last] = [monday, addLocalDays(monday, 6)].map((day) => format.dateAs(day, { month: 'short' }));
-  const title = first === last ? format.dateAs(monday, { month: 'short', year: 'numeric' }) : `${first} – ${last}`;
-
-  return (
-    <View className="flex-row items-center pl-4 pr-1">
-      <Text variant="strong" role="heading" aria-live="polite" className="flex-1">
-        {title}
-      </Text>
-      <Button kind="link" label={t('grid.today')} onPress={() => onWeekChange(mondayOf(today))} />
-      <IconButton
-        icon="chevron-left"
-        label={t('grid.previous')}
-        onPress={() => onWeekChange(addLocalDays(monday, -7))}
-      />
-      <IconButton icon="chevron-right" label={t('grid.next')} onPress={() => onWeekChange(addLocalDays(monday, 7))} />
-    </View>
-  );
-}
-
-interface DayHeadingProps {
-  day: string;
+interface DayButtonProps {
+  column: Column<GridSession>;
   isToday: boolean;
-  isClosed: boolean;
-  isOpened: boolean;
   onPress(): void;
 }
 
-export function DayHeading({ day, isToday, isClosed, isOpened, onPress }: DayHeadingProps): ReactNode {
-  const { t } = useTranslation('sessions');
+/** Its dots show what the day holds, so that a cancellation is seen without scrolling to it. */
+function DayButton({ column: { day, blocks }, isToday, onPress }: DayButtonProps): ReactNode {
   const format = useFormat();
+  const slots = [...new Set(blocks.flatMap(({ sessions }) => sessions.map(slotOf)))];
 
   return (
     <Pressable
       role="button"
-      aria-label={isClosed ? t('grid.closedDay', { day: format.day(day) }) : format.day(day)}
-      aria-expanded={isOpened}
-      accessibilityHint={t(isOpened ? 'grid.showWeek' : 'grid.showDay')}
+      aria-label={format.day(day)}
       onPress={() => onPress()}
-      className={`min-h-14 flex-1 items-center justify-center rounded-t-xl active:opacity-60 ${isOpened ? 'bg-panel' : 'bg-canvas'}`}
+      className="min-h-12 flex-1 p-0.5 active:opacity-60"
     >
-      <Text variant="caption" color="ink-soft" maxFontSizeMultiplier={1.2}>
-        {format.dateAs(day, { weekday: 'short' })}
-      </Text>
-      <View className={`h-7 w-7 items-center justify-center rounded-full ${isToday ? 'bg-accent' : 'bg-canvas'}`}>
-        <Text
-          variant="label"
-          color={isToday ? 'on-accent' : 'ink'}
-          maxFontSizeMultiplier={1.2}
-          className={isClosed ? 'line-through' : ''}
-        >
-          {Number(day.slice(-2))}
+      <View className="grow items-center justify-center gap-1 rounded-xl bg-card">
+        <Text variant="label" color={isToday ? 'accent-text' : 'ink'} maxFontSizeMultiplier={1.2}>
+          {format.dateAs(day, { weekday: 'short' })}
         </Text>
+        <View className="h-2 flex-row gap-0.5">
+          {slots.map((slot) => (
+            <View key={slot} className={`w-2 rounded-full border border-glass ${SLOT_COLORS[slot]}`} />
+          ))}
+        </View>
       </View>
     </Pressable>
+  );
+}
+
+interface Props {
+  monday: string;
+  today: string;
+  columns: Column<GridSession>[];
+  onWeekChange(monday: string): void;
+  onDayPress(day: string): void;
+}
+
+/** The arrows and Today, over the week's days: a tap goes to a day, and a swipe to another week. */
+export function WeekHeader({ monday, today, columns, onWeekChange, onDayPress }: Props): ReactNode {
+  const { t } = useTranslation('sessions');
+  const format = useFormat();
+  const ends = [monday, addLocalDays(monday, 6)].map((day) => format.dateAs(day, { day: 'numeric', month: 'short' }));
+
+  const turnBy = (days: number): void => onWeekChange(addLocalDays(monday, days));
+  const showToday = (): void => (monday === mondayOf(today) ? onDayPress(today) : onWeekChange(mondayOf(today)));
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .hitSlop({ left: -BACK_SWIPE_EDGE })
+    .activeOffsetX([-20, 20])
+    .onEnd(({ translationX }) => {
+      if (Math.abs(translationX) > SWIPE_DISTANCE) turnBy(translationX < 0 ? 7 : -7);
+    });
+
+  return (
+    <>
+      <View className="flex-row items-center pl-4 pr-1">
+        <Text variant="strong" role="heading" aria-live="polite" className="flex-1">
+          {ends.join(' – ')}
+        </Text>
+        <Button kind="link" label={t('grid.today')} onPress={showToday} />
+        <IconButton icon="chevron-left" label={t('grid.previous')} onPress={() => turnBy(-7)} />
+        <IconButton icon="chevron-right" label={t('grid.next')} onPress={() => turnBy(7)} />
+      </View>
+      <GestureDetector gesture={swipe}>
+        <View collapsable={false} className="flex-row px-0.5">
+          {columns.map((column) => (
+            <DayButton
+              key={column.day}
+              column={column}
+              isToday={column.day === today}
+              onPress={() => onDayPress(column.day)}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+    </>
   );
 }

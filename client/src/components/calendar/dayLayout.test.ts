@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { layOutDay, type GridSession } from './dayLayout';
+import { heightOf, layOutDay, layOutWeek, type GridSession } from './dayLayout';
 
 function at(minute: number, durationMin: number, id = 'a'): GridSession {
   const startsAt = new Date(Date.UTC(2027, 2, 23, 0, minute)).toISOString();
@@ -14,11 +14,11 @@ const anyDay = fc
   .map((times) => times.map(([minute, durationMin], index) => at(minute, durationMin, String(index))));
 
 test('sessions back to back each get the whole column', () => {
-  expect(layOutDay([at(SEVEN_PM, 60), at(SEVEN_PM + 60, 60)], 2)).toMatchObject([{ laneCount: 1 }, { laneCount: 1 }]);
+  expect(layOutDay([at(SEVEN_PM, 60), at(SEVEN_PM + 60, 60)])).toMatchObject([{ laneCount: 1 }, { laneCount: 1 }]);
 });
 
 test('two sessions that overlap stand side by side', () => {
-  expect(layOutDay([at(SEVEN_PM, 60), at(SEVEN_PM + 30, 60)], 2)).toMatchObject([
+  expect(layOutDay([at(SEVEN_PM, 60), at(SEVEN_PM + 30, 60)])).toMatchObject([
     { lane: 0, laneCount: 2 },
     { lane: 1, laneCount: 2 },
   ]);
@@ -27,12 +27,12 @@ test('two sessions that overlap stand side by side', () => {
 test('300 sessions in five hours collapse to five counts', () => {
   const sessions = Array.from({ length: 300 }, (_, index) => at(17 * 60 + index, 90));
 
-  expect(layOutDay(sessions, 2).map((block) => block.sessions.length)).toEqual([60, 60, 60, 60, 60]);
+  expect(layOutDay(sessions).map((block) => block.sessions.length)).toEqual([60, 60, 60, 60, 60]);
 });
 
 test('every session is in exactly one block', () => {
   const property = fc.property(anyDay, (sessions) => {
-    const shown = layOutDay(sessions, 2).flatMap((block) => block.sessions.map(({ id }) => id));
+    const shown = layOutDay(sessions).flatMap((block) => block.sessions.map(({ id }) => id));
     expect(shown.sort()).toEqual(sessions.map(({ id }) => id).sort());
   });
   fc.assert(property, { seed: 8 });
@@ -40,7 +40,7 @@ test('every session is in exactly one block', () => {
 
 test('no block covers another', () => {
   const property = fc.property(anyDay, (sessions) => {
-    const blocks = layOutDay(sessions, 2);
+    const blocks = layOutDay(sessions);
     const covered = blocks.filter((a) =>
       blocks.some(
         (b) => a !== b && a.start < b.end && b.start < a.end && (a.lane === b.lane || a.laneCount !== b.laneCount),
@@ -49,4 +49,23 @@ test('no block covers another', () => {
     expect(covered).toEqual([]);
   });
   fc.assert(property, { seed: 8 });
+});
+
+test('every block is a 48 pt target', () => {
+  const property = fc.property(anyDay, (sessions) => {
+    const sides = layOutWeek(sessions, '2027-03-22').flatMap(({ blocks, width }) =>
+      blocks.flatMap(({ start, end, laneCount }) => [heightOf(end - start), width / laneCount]),
+    );
+    expect(Math.min(...sides)).toBeGreaterThanOrEqual(48);
+  });
+  fc.assert(property, { seed: 8 });
+});
+
+test('two rooms keep their sides from hour to hour', () => {
+  const inRoom = (roomName: string, minute: number): GridSession => ({ ...at(minute, 60), roomName });
+  const sessions = [inRoom('B', 600), inRoom('A', 600), inRoom('A', 660), inRoom('B', 660)];
+
+  const leftSide = layOutDay(sessions).filter(({ lane }) => lane === 0);
+
+  expect(leftSide.map((block) => block.sessions[0].roomName)).toEqual(['A', 'A']);
 });

@@ -1,5 +1,6 @@
+import { addLocalDays } from '@eightcount/contract/rules/localDates';
 import type { Session } from '@eightcount/contract/schemas/sessions';
-import { localStartOf, timeOf } from '../../core/wallClock';
+import { dateOf, localStartOf, timeOf } from '../../core/wallClock';
 
 /** All that the grid needs of a session. */
 export type GridSession = Pick<
@@ -20,11 +21,23 @@ export interface Block<Item> extends Stretch<Item> {
   laneCount: number;
 }
 
-export const HOUR_HEIGHT = 72;
+/** A day, as wide as its busiest hour needs. */
+export interface Column<Item> {
+  day: string;
+  blocks: Block<Item>[];
+  left: number;
+  width: number;
+}
 
-// A shorter block could be neither read nor hit.
+// With these, the smallest block holds a word such as "Contemporary", and is a 48 pt target.
+export const HOUR_HEIGHT = 96;
+const LANE_WIDTH = 92;
 const SHORTEST_BLOCK_MIN = 30;
+
+// As many as fit the narrowest phone.
+const MAX_LANES = 3;
 const CROWD_BLOCK_MIN = 60;
+const USUAL_HOURS = { first: 8, last: 23 };
 
 export const heightOf = (minutes: number): number => (minutes / 60) * HOUR_HEIGHT;
 
@@ -38,6 +51,11 @@ export function minuteOfDay(local: string): number {
 function stretchOf<Item extends GridSession>(session: Item): Stretch<Item> {
   const start = minuteOfDay(localStartOf(session));
   return { sessions: [session], start, end: start + Math.max(session.durationMin, SHORTEST_BLOCK_MIN) };
+}
+
+/** So that two rooms keep their sides from hour to hour. */
+function byStartThenRoom(a: Stretch<GridSession>, b: Stretch<GridSession>): number {
+  return a.start - b.start || (a.sessions[0].roomName ?? '').localeCompare(b.sessions[0].roomName ?? '');
 }
 
 /** Splits a day wherever nothing is going on. */
@@ -77,10 +95,34 @@ function collapsed<Item>(cluster: Stretch<Item>[]): Block<Item>[] {
 }
 
 /** Places one day's sessions so that no block covers another. */
-export function layOutDay<Item extends GridSession>(sessions: Item[], maxLanes: number): Block<Item>[] {
-  const stretches = sessions.map(stretchOf).sort((a, b) => a.start - b.start);
+export function layOutDay<Item extends GridSession>(sessions: Item[]): Block<Item>[] {
+  const stretches = sessions.map(stretchOf).sort(byStartThenRoom);
   return toClusters(stretches).flatMap((cluster) => {
     const blocks = sideBySide(cluster);
-    return blocks.some(({ lane }) => lane >= maxLanes) ? collapsed(cluster) : blocks;
+    return blocks.some(({ lane }) => lane >= MAX_LANES) ? collapsed(cluster) : blocks;
   });
+}
+
+/** Sessions outside the week are left out. */
+export function layOutWeek<Item extends GridSession>(sessions: Item[], monday: string): Column<Item>[] {
+  const byDay = new Map(Array.from({ length: 7 }, (_, index): [string, Item[]] => [addLocalDays(monday, index), []]));
+  for (const session of sessions) byDay.get(dateOf(localStartOf(session)))?.push(session);
+
+  const columns: Column<Item>[] = [];
+  let left = 0;
+  for (const [day, ofDay] of byDay) {
+    const blocks = layOutDay(ofDay);
+    const width = LANE_WIDTH * Math.max(1, ...blocks.map(({ laneCount }) => laneCount));
+    columns.push({ day, blocks, left, width });
+    left += width;
+  }
+  return columns;
+}
+
+/** The hours that the grid shows. A night that runs past midnight stays with the day when it began. */
+export function hoursOf(columns: Column<GridSession>[]): number[] {
+  const blocks = columns.flatMap((column) => column.blocks);
+  const first = Math.min(USUAL_HOURS.first, ...blocks.map(({ start }) => Math.floor(start / 60)));
+  const last = Math.max(USUAL_HOURS.last, ...blocks.map(({ end }) => Math.ceil(end / 60)));
+  return Array.from({ length: last - first }, (_, index) => first + index);
 }

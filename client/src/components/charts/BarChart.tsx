@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../text/Text';
+import { Legend } from './Legend';
 
 export interface Bar {
   /** Its place on the axis, such as a date. Only the first, the middle and the last are printed. */
@@ -41,19 +42,6 @@ function Column({ bar, peak, showsTotal }: { bar: Bar; peak: number; showsTotal:
   );
 }
 
-function Legend({ names }: { names: string[] }): ReactNode {
-  return (
-    <View className="flex-row flex-wrap gap-x-4 pt-1">
-      {names.map((name, series) => (
-        <View key={name} className="flex-row items-center gap-1.5">
-          <View className={`h-3 w-3 rounded-sm ${SERIES[series]}`} />
-          <Text variant="detail">{name}</Text>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 export function BarChart({ bars, legend, formatPeak }: Props): ReactNode {
   const peak = Math.max(0, ...bars.map(totalOf));
   // A middle label stands under its own bar only if one bar is in the middle.
@@ -78,7 +66,7 @@ export function BarChart({ bars, legend, formatPeak }: Props): ReactNode {
           </Text>
         ))}
       </View>
-      {legend && <Legend names={legend} />}
+      {legend && <Legend entries={legend.map((label, series) => ({ label, color: SERIES[series] }))} />}
     </View>
   );
 }

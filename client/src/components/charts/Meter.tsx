@@ -2,12 +2,28 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 const TONES = { accent: 'bg-accent', done: 'bg-done' };
+const MAX_PARTS = 20;
 
-/** A bar filled to a share from 0 to 1. Screen readers skip it, so say the figure beside it. */
-export function Meter({ share, tone = 'accent' }: { share: number; tone?: keyof typeof TONES }): ReactNode {
+interface Props {
+  /** From 0 to 1. */
+  share: number;
+  tone?: keyof typeof TONES;
+  /** Divides the bar like a punch card, unless the parts are too many to draw. */
+  parts?: number;
+}
+
+/** A bar that is partly filled. Screen readers skip it, so say the figure beside it. */
+export function Meter({ share, tone = 'accent', parts = 1 }: Props): ReactNode {
+  const count = parts <= MAX_PARTS ? parts : 1;
+  const fills = Array.from({ length: count }, (_, index) => Math.min(Math.max(share * count - index, 0), 1));
+
   return (
-    <View aria-hidden className="h-2 overflow-hidden rounded-full bg-line">
-      <View className={`h-2 rounded-full ${TONES[tone]}`} style={{ width: `${Math.min(share, 1) * 100}%` }} />
+    <View aria-hidden className="flex-row gap-1">
+      {fills.map((fill, index) => (
+        <View key={index} className="h-2 flex-1 overflow-hidden rounded-full bg-line">
+          <View className={`h-2 rounded-full ${TONES[tone]}`} style={{ width: `${Math.round(fill * 100)}%` }} />
+        </View>
+      ))}
     </View>
   );
 }

@@ -3,12 +3,12 @@ import type { StudioSummary } from '@eightcount/contract/schemas/studios';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Meter } from '../charts/Meter';
 import { Card } from '../layout/Card';
 import { Avatar } from '../pictures/Avatar';
 import { Badge } from '../text/Badge';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
-import { CreditMeter } from './CreditMeter';
 import { usePassWords } from './usePassWords';
 
 const STATUS_TONES = { past_due: 'accent', cancelling: 'caution' } as const;
@@ -23,6 +23,8 @@ export function PassCard({
   const { t } = useTranslation('plans');
   const words = usePassWords();
   const { studio, status, credits, creditsLeft } = pass;
+  // The studio may have added to what the pass began with.
+  const whole = Math.max(credits ?? 0, creditsLeft ?? 0, 1);
   const kind = pass.source === 'return' ? t('returnedCredits') : t(`kind.${pass.kind}`);
 
   return (
@@ -40,7 +42,7 @@ export function PassCard({
           <Text variant="heading" role={undefined}>
             {words.balance(pass)}
           </Text>
-          {credits !== null && creditsLeft !== null && <CreditMeter left={creditsLeft} of={credits} />}
+          {creditsLeft !== null && <Meter tone="done" share={creditsLeft / whole} parts={whole} />}
         </View>
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-2">

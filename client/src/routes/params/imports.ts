@@ -1,3 +1,5 @@
+import type { ImportKind } from '@eightcount/contract/schemas/imports';
+
 export type ImportParams = {
-  Import: { studioId: string };
+  Import: { studioId: string; kind?: ImportKind };
 };

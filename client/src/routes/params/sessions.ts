@@ -1,7 +1,8 @@
 import type { NewSession } from '@eightcount/contract/schemas/sessions';
 
 export type SessionParams = {
-  Schedule: { studioId: string; monday?: string };
+  /** `opensAt` is a day, or a day and time. */
+  Schedule: { studioId: string; opensAt?: string };
   NewSession: { studioId: string; draft?: Partial<NewSession> };
   ManageSession: { sessionId: string };
   EditSession: { sessionId: string; part: 'details' | 'time' | 'teacher' };

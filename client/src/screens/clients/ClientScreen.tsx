@@ -25,7 +25,7 @@ const TONES: Partial<Record<BookingStatus, BadgeTone>> = {
 };
 
 function VisitRow({ visit, onPress }: { visit: Visit; onPress(): void }): ReactNode {
-  const { t } = useTranslation('clients');
+  const { t } = useTranslation('door');
   const format = useFormat();
   const start = localStartOf(visit);
 
@@ -34,7 +34,7 @@ function VisitRow({ visit, onPress }: { visit: Visit; onPress(): void }): ReactN
       <Text variant="strong">{visit.title}</Text>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="detail">{`${format.date(start)}, ${format.time(start)}`}</Text>
-        <Badge tone={TONES[visit.status]} label={t(`visit.${visit.status}`)} />
+        <Badge tone={TONES[visit.status]} label={t(`status.${visit.status}`)} />
       </View>
     </Card>
   );

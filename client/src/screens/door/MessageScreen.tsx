@@ -1,4 +1,3 @@
-import { ATTENDEE_STATUSES } from '@eightcount/contract/rules/checkIn';
 import { attendeeMessage } from '@eightcount/contract/schemas/door';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +8,13 @@ import { showToast } from '../../core/toast';
 import { useMessageAttendees, useRoster } from '../../hooks/door';
 import type { ScreenProps } from '../../routes/params';
 import { DoorSummary } from './DoorSummary';
+import { attendeesIn } from './rosterLines';
 
 export function MessageScreen({ route: { params }, navigation }: ScreenProps<'MessageAttendees'>): ReactNode {
   const { t } = useTranslation('door');
   const form = useSchemaForm(attendeeMessage, { text: '' });
   const roster = useRoster(params.sessionId).data;
   const send = useMessageAttendees(params.sessionId);
-  const attendees = roster?.items.filter((entry) => ATTENDEE_STATUSES.includes(entry.status));
 
   return (
     <FormScreen
@@ -33,7 +32,7 @@ export function MessageScreen({ route: { params }, navigation }: ScreenProps<'Me
         control={form.control}
         name="text"
         label={t('message.text')}
-        hint={attendees && t('message.hint', { count: attendees.length })}
+        hint={roster && t('message.hint', { count: attendeesIn(roster.items).length })}
         multiline
       />
     </FormScreen>

@@ -40,7 +40,8 @@ export function RosterRow({ entry, place, isListOpen }: Props): ReactNode {
   const isTicket = TICKET_STATUSES.includes(entry.status);
   const isTicked = entry.status === 'attended';
   const canTick = isTicket && isListOpen;
-  const facts = [t(`status.${entry.status}`, { place }), isTicket && t(`paidBy.${entry.payMethod}`)].filter(Boolean);
+  const status = entry.status === 'waitlisted' ? t('roster.place', { place }) : t(`status.${entry.status}`);
+  const facts = [status, isTicket && t(`paidBy.${entry.payMethod}`)].filter(Boolean);
 
   function tick(): void {
     void selectionAsync();

@@ -8,12 +8,13 @@ import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { Screen } from '../../components/layout/Screen';
 import { useRoster } from '../../hooks/door';
 import type { ScreenProps } from '../../routes/params';
+import { attendeesIn } from './rosterLines';
 import { RosterList } from './RosterList';
 
 function LoadedRoster({ roster, refresh }: { roster: Roster; refresh(): Promise<unknown> }): ReactNode {
-  const { t } = useTranslation('door');
+  const { t } = useTranslation(['door', 'sessions']);
   const { navigate } = useNavigation();
-  const { session, isOwner, canScan } = roster;
+  const { session, items, isOwner, canScan } = roster;
   const params = { sessionId: session.id };
   const isCancelled = session.status === 'cancelled';
 
@@ -22,7 +23,7 @@ function LoadedRoster({ roster, refresh }: { roster: Roster; refresh(): Promise<
       {isOwner && !isCancelled && (
         <IconButton icon="account-plus-outline" label={t('walkIn.title')} onPress={() => navigate('WalkIn', params)} />
       )}
-      {!isCancelled && (
+      {attendeesIn(items).length > 0 && (
         <IconButton
           icon="message-text-outline"
           label={t('message.title')}
@@ -32,7 +33,7 @@ function LoadedRoster({ roster, refresh }: { roster: Roster; refresh(): Promise<
       {isOwner && (
         <IconButton
           icon="cog-outline"
-          label={t('roster.manage')}
+          label={t('sessions:manage.title')}
           onPress={() => navigate('ManageSession', params, { pop: true })}
         />
       )}

@@ -1,3 +1,4 @@
+import { ATTENDEE_STATUSES } from '@eightcount/contract/rules/checkIn';
 import { TICKET_STATUSES } from '@eightcount/contract/rules/spots';
 import type { RosterEntry } from '@eightcount/contract/schemas/door';
 
@@ -8,6 +9,11 @@ export type RosterLine =
 
 export function ticketsIn(entries: RosterEntry[]): RosterEntry[] {
   return entries.filter((entry) => TICKET_STATUSES.includes(entry.status));
+}
+
+/** Those who get a message to the session. */
+export function attendeesIn(entries: RosterEntry[]): RosterEntry[] {
+  return entries.filter((entry) => ATTENDEE_STATUSES.includes(entry.status));
 }
 
 /** So that "zoe" finds Zoë. */

@@ -17,9 +17,9 @@ import { countNew, PreviewStep } from './PreviewStep';
 
 const STEP_COUNT = 3;
 
-function ImportSteps({ studio, onDone }: { studio: Studio; onDone(): void }): ReactNode {
+function ImportSteps({ navigation, route, studio }: ScreenProps<'Import'> & { studio: Studio }): ReactNode {
   const { t } = useTranslation(['imports', 'common']);
-  const [kind, setKind] = useState<ImportKind>('timetable');
+  const [kind, setKind] = useState<ImportKind>(route.params.kind ?? 'timetable');
   const { file, isBusy, error, pick, confirm, startOver } = useImport(studio.id);
   useBackButton(file && !file.isSaved ? startOver : null);
 
@@ -42,7 +42,7 @@ function ImportSteps({ studio, onDone }: { studio: Studio; onDone(): void }): Re
   const count = countNew(file);
   if (file.isSaved) {
     return (
-      <Screen title={t('title')} footer={footerWith({ label: t('common:done'), onPress: onDone })}>
+      <Screen title={t('title')} footer={footerWith({ label: t('common:done'), onPress: navigation.goBack })}>
         <Steps count={STEP_COUNT} current={STEP_COUNT} />
         <EmptyState
           icon="check-bold"
@@ -64,11 +64,11 @@ function ImportSteps({ studio, onDone }: { studio: Studio; onDone(): void }): Re
   );
 }
 
-export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): ReactNode {
+export function ImportScreen(props: ScreenProps<'Import'>): ReactNode {
   const { t } = useTranslation('imports');
   return (
-    <LoadedScreen title={t('title')} from={useStudio(route.params.studioId)}>
-      {(studio) => <ImportSteps studio={studio} onDone={navigation.goBack} />}
+    <LoadedScreen title={t('title')} from={useStudio(props.route.params.studioId)}>
+      {(studio) => <ImportSteps {...props} studio={studio} />}
     </LoadedScreen>
   );
 }

@@ -7,7 +7,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { GUTTER } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import type { ReadFile } from '../../hooks/imports';
-import { ClassCard, ClientCard, ProblemCard } from './lineCards';
+import { ClassLineCard, PassLineCard, ProblemCard } from './lineCards';
 
 type Line = ImportProblem | ImportedClass | ImportedClient;
 
@@ -36,7 +36,7 @@ export function PreviewStep({
 }): ReactNode {
   function cardOf(line: Line): ReactNode {
     if ('message' in line) return <ProblemCard problem={line} />;
-    return 'email' in line ? <ClientCard row={line} /> : <ClassCard row={line} currency={currency} />;
+    return 'email' in line ? <PassLineCard row={line} /> : <ClassLineCard row={line} currency={currency} />;
   }
 
   const header = (

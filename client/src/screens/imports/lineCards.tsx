@@ -30,7 +30,7 @@ function RowCard({ title, status, facts }: RowProps): ReactNode {
   );
 }
 
-export function ClassCard({ row, currency }: { row: ImportedClass; currency: string }): ReactNode {
+export function ClassLineCard({ row, currency }: { row: ImportedClass; currency: string }): ReactNode {
   const { t } = useTranslation(['imports', 'common']);
   const format = useFormat();
   const weekday = format.dateAs(addLocalDays(mondayOf(today()), row.weekday - 1), { weekday: 'long' });
@@ -43,7 +43,11 @@ export function ClassCard({ row, currency }: { row: ImportedClass; currency: str
   return <RowCard title={row.title} status={row.status} facts={facts} />;
 }
 
-export function ClientCard({ row: { name, email, status, credits, validUntil } }: { row: ImportedClient }): ReactNode {
+export function PassLineCard({
+  row: { name, email, status, credits, validUntil },
+}: {
+  row: ImportedClient;
+}): ReactNode {
   const { t } = useTranslation(['imports', 'common']);
   const format = useFormat();
 

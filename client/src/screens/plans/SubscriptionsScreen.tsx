@@ -7,11 +7,10 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { PassCard } from '../../components/plans/PassCard';
 import { showToast } from '../../core/toast';
-import { useOfferedGrants } from '../../hooks/clients';
 import { useAllSubscriptions } from '../../hooks/plans';
 import { useBilling, useRestorePurchases } from '../../hooks/purchases';
 import type { ScreenProps } from '../../routes/params';
-import { GrantOffer } from './GrantOffer';
+import { GrantOffers } from './GrantOffers';
 
 const VIEWS = ['current', 'ended'] as const;
 
@@ -35,7 +34,6 @@ export function SubscriptionsScreen({ navigation }: ScreenProps<'Subscriptions'>
   const { t } = useTranslation('plans');
   const [view, setView] = useState<PassesQuery['when']>('current');
   const passes = useAllSubscriptions(view);
-  const offers = useOfferedGrants().data?.items ?? [];
   const billing = useBilling();
 
   const findStudio = {
@@ -44,9 +42,7 @@ export function SubscriptionsScreen({ navigation }: ScreenProps<'Subscriptions'>
   };
   const header = (
     <>
-      {offers.map((grant) => (
-        <GrantOffer key={grant.id} grant={grant} />
-      ))}
+      <GrantOffers />
       <Segments
         options={VIEWS.map((value) => ({ value, label: t(`subscriptions.${value}`) }))}
         value={view}

@@ -73,7 +73,7 @@ function ClassRow({
         </Text>
         <Text variant="strong">{measure === 'waitlist' ? value : t('percent', { value })}</Text>
       </View>
-      <Meter share={value / fullBar} />
+      <Meter share={value / fullBar} tone={measure === 'fill' ? 'done' : 'accent'} />
       <Text variant="detail">
         {day}, {format.time(lastLocalStart)} · {t(`classes.detail.${measure}`, { ...turnout, count: sessions })}
       </Text>

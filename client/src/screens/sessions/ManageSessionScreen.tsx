@@ -4,18 +4,23 @@ import { addMinutes } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { Loaded } from '../../components/feedback/Loaded';
 import { Notice } from '../../components/feedback/Notice';
+import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { Screen } from '../../components/layout/Screen';
 import { MenuGroup } from '../../components/menus/MenuGroup';
 import { LinkRow } from '../../components/menus/rows';
-import { SessionCard } from '../../components/sessions/SessionCard';
 import { useFormat } from '../../core/format';
 import { useNow } from '../../core/timers';
 import { useSeriesEnd, useSession } from '../../hooks/sessions';
 import type { ScreenProps } from '../../routes/params';
-import { Fullness } from './Fullness';
 import { copyOf } from './sessionForm';
+import { StaffSessionCard } from './StaffSessionCard';
+
+const EDITS = [
+  { part: 'details', icon: 'pencil-outline' },
+  { part: 'time', icon: 'calendar-clock-outline' },
+  { part: 'teacher', icon: 'account-switch-outline' },
+] as const;
 
 function SeriesRow({ sessionId }: { sessionId: string }): ReactNode {
   const { t } = useTranslation('sessions');
@@ -45,30 +50,16 @@ function SessionMenu({ session }: { session: Session }): ReactNode {
   return (
     <>
       <MenuGroup>
-        {isEditable && (
-          <LinkRow
-            icon="pencil-outline"
-            label={t('edit.details')}
-            detail={t('manage.detailsHint')}
-            onPress={() => navigate('EditSession', { sessionId, part: 'details' })}
-          />
-        )}
-        {isEditable && (
-          <LinkRow
-            icon="calendar-clock-outline"
-            label={t('edit.time')}
-            detail={t('manage.timeHint')}
-            onPress={() => navigate('EditSession', { sessionId, part: 'time' })}
-          />
-        )}
-        {isEditable && (
-          <LinkRow
-            icon="account-switch-outline"
-            label={t('edit.teacher')}
-            detail={t('manage.teacherHint')}
-            onPress={() => navigate('EditSession', { sessionId, part: 'teacher' })}
-          />
-        )}
+        {isEditable &&
+          EDITS.map(({ part, icon }) => (
+            <LinkRow
+              key={part}
+              icon={icon}
+              label={t(`edit.${part}`)}
+              detail={t(`manage.${part}Hint`)}
+              onPress={() => navigate('EditSession', { sessionId, part })}
+            />
+          ))}
         {isWeekly && <SeriesRow sessionId={sessionId} />}
       </MenuGroup>
       <MenuGroup>
@@ -95,32 +86,27 @@ export function ManageSessionScreen({ navigation, route }: ScreenProps<'ManageSe
   const { t } = useTranslation('sessions');
   const { sessionId } = route.params;
   const sessionData = useSession(sessionId);
+  const rosterButton = (
+    <Button
+      icon="clipboard-list-outline"
+      label={t('manage.roster')}
+      onPress={() => navigation.navigate('Roster', { sessionId })}
+    />
+  );
 
   return (
-    <Screen
-      title={t('manage.title')}
-      onRefresh={sessionData.refetch}
-      footer={
-        <Button
-          icon="clipboard-list-outline"
-          label={t('manage.roster')}
-          onPress={() => navigation.navigate('Roster', { sessionId })}
-        />
-      }
-    >
-      <Loaded from={sessionData}>
-        {(session) => (
-          <>
-            <SessionCard
-              session={session}
-              placeNote={session.roomName ?? undefined}
-              footer={<Fullness session={session} />}
-            />
-            {!session.isPublic && <Notice text={t('manage.unlisted')} />}
-            <SessionMenu session={session} />
-          </>
-        )}
-      </Loaded>
-    </Screen>
+    <LoadedScreen title={t('manage.title')} from={sessionData}>
+      {(session) => (
+        <Screen
+          title={t('manage.title')}
+          onRefresh={sessionData.refetch}
+          footer={session.status !== 'cancelled' && rosterButton}
+        >
+          <StaffSessionCard session={session} />
+          {!session.isPublic && <Notice text={t('manage.unlisted')} />}
+          <SessionMenu session={session} />
+        </Screen>
+      )}
+    </LoadedScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { addLocalDays, mondayOf } from '@eightcount/contract/rules/localDates';
+import { addLocalDays } from '@eightcount/contract/rules/localDates';
 import { WEEKS_AHEAD } from '@eightcount/contract/rules/schedule';
 import type { Studio } from '@eightcount/contract/schemas/studios';
 import type { ReactNode } from 'react';
@@ -41,7 +41,7 @@ function NewSessionForm({ navigation, route, studio }: ScreenProps<'NewSession'>
   async function save(values: SessionValues): Promise<void> {
     const { items } = await schedule.mutateAsync(values);
     showToast({ title: t('new.done', { count: items.length }), detail: values.title });
-    navigation.popTo('Schedule', { studioId: studio.id, monday: mondayOf(values.localStart) });
+    navigation.popTo('Schedule', { studioId: studio.id, opensAt: values.localStart });
   }
 
   return (

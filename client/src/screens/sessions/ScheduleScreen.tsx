@@ -2,14 +2,12 @@ import { addLocalDays, mondayOf } from '@eightcount/contract/rules/localDates';
 import type { Session } from '@eightcount/contract/schemas/sessions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { SLOT_COLORS } from '../../components/calendar/GridBlock';
 import { WeekGrid } from '../../components/calendar/WeekGrid';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { Loaded } from '../../components/feedback/Loaded';
+import { WeekPlaceholder } from '../../components/calendar/WeekPlaceholder';
+import { Legend } from '../../components/charts/Legend';
 import { Screen } from '../../components/layout/Screen';
-import { Text } from '../../components/text/Text';
 import { useFormat } from '../../core/format';
 import { localStartOf, today, wallClock } from '../../core/wallClock';
 import { useClosures, useSchedule } from '../../hooks/sessions';
@@ -20,33 +18,24 @@ import { SessionSheet } from './SessionSheet';
 
 const NONE: Session[] = [];
 
-function Legend(): ReactNode {
+function SlotLegend(): ReactNode {
   const { t } = useTranslation();
   const entries = [
-    [SLOT_COLORS.class, t('kind.class')],
-    [SLOT_COLORS.event, t('kind.event')],
-    [SLOT_COLORS.moved, t('moved')],
-    [SLOT_COLORS.cancelled, t('cancelled')],
+    { color: SLOT_COLORS.class, label: t('kind.class') },
+    { color: SLOT_COLORS.event, label: t('kind.event') },
+    { color: SLOT_COLORS.moved, label: t('moved') },
+    { color: SLOT_COLORS.cancelled, label: t('cancelled') },
   ];
-
-  return (
-    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3">
-      {entries.map(([color, label]) => (
-        <View key={color} className="flex-row items-center gap-1">
-          <View className={`h-3 w-3 rounded-sm border border-glass ${color}`} />
-          <Text variant="caption">{label}</Text>
-        </View>
-      ))}
-    </View>
-  );
+  return <Legend entries={entries} />;
 }
 
 export function ScheduleScreen({ navigation, route: { params } }: ScreenProps<'Schedule'>): ReactNode {
   const { t } = useTranslation('sessions');
   const format = useFormat();
-  const { studioId } = params;
+  const { studioId, opensAt } = params;
   const utcOffsetMin = useStudio(studioId).data?.utcOffsetMin;
-  const monday = params.monday ?? mondayOf(today(utcOffsetMin));
+  const thisMonday = mondayOf(today(utcOffsetMin));
+  const monday = opensAt ? mondayOf(opensAt) : thisMonday;
   const schedule = useSchedule(studioId, { firstDay: monday, lastDay: addLocalDays(monday, 6) });
   const closures = useClosures(studioId);
   const [crowd, setCrowd] = useState(NONE);
@@ -60,7 +49,7 @@ export function ScheduleScreen({ navigation, route: { params } }: ScreenProps<'S
 
   const footer = (
     <>
-      <Legend />
+      <SlotLegend />
       <Button icon="plus" label={t('new.title')} onPress={() => addAt(`${monday}T${USUAL_START}`)} />
     </>
   );
@@ -82,23 +71,15 @@ export function ScheduleScreen({ navigation, route: { params } }: ScreenProps<'S
       <WeekGrid
         sessions={schedule.data ?? NONE}
         monday={monday}
+        opensAt={opensAt}
         utcOffsetMin={utcOffsetMin}
         closures={closures.data?.items}
-        onWeekChange={(picked) => navigation.setParams({ monday: picked })}
+        onWeekChange={(picked) => navigation.setParams({ opensAt: picked === thisMonday ? undefined : picked })}
         onSessionPress={manage}
         onCrowdPress={setCrowd}
         onSlotPress={addAt}
       />
-      {!schedule.data?.length && (
-        <View
-          pointerEvents={schedule.error ? 'auto' : 'none'}
-          className="absolute inset-x-12 top-1/3 rounded-2xl bg-canvas"
-        >
-          <Loaded from={schedule}>
-            {() => <EmptyState icon="calendar-blank-outline" text={t('schedule.empty')} />}
-          </Loaded>
-        </View>
-      )}
+      {!schedule.data?.length && <WeekPlaceholder from={schedule} emptyText={t('schedule.empty')} />}
       {crowd[0] && (
         <SessionSheet
           title={format.day(localStartOf(crowd[0]))}

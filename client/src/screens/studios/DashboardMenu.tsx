@@ -8,49 +8,44 @@ const GROUPS = [
   {
     name: 'daily',
     rows: [
-      { screen: 'Schedule', icon: 'calendar-week-outline' },
-      { screen: 'Clients', icon: 'account-group-outline' },
-      { screen: 'StudioPlans', icon: 'card-account-details-star-outline' },
+      { screen: 'Schedule', label: 'sessions:schedule.title', icon: 'calendar-week-outline' },
+      { screen: 'Clients', label: 'clients:title', icon: 'account-group-outline' },
+      { screen: 'StudioPlans', label: 'plans:manage.title', icon: 'card-account-details-star-outline' },
     ],
   },
   {
     name: 'studio',
     rows: [
-      { screen: 'Teachers', icon: 'human-male-board' },
-      { screen: 'Rooms', icon: 'door' },
-      { screen: 'StudioDetails', icon: 'storefront-edit-outline' },
+      { screen: 'Teachers', label: 'teachers.title', icon: 'human-male-board' },
+      { screen: 'Rooms', label: 'rooms.title', icon: 'door' },
+      { screen: 'StudioDetails', label: 'details.title', icon: 'storefront-edit-outline' },
     ],
   },
   {
     name: 'audience',
     rows: [
-      { screen: 'StudioProfile', icon: 'eye-outline' },
-      { screen: 'Upload', icon: 'movie-open-plus-outline' },
-      { screen: 'Insights', icon: 'chart-line' },
+      { screen: 'StudioProfile', label: 'publicProfile', icon: 'eye-outline' },
+      { screen: 'Upload', label: 'reports:videos.post', icon: 'movie-open-plus-outline' },
+      { screen: 'Insights', label: 'reports:insights.title', icon: 'chart-line' },
     ],
   },
   {
     name: 'data',
     rows: [
-      { screen: 'Import', icon: 'file-import-outline' },
-      { screen: 'Export', icon: 'file-export-outline' },
+      { screen: 'Import', label: 'imports:title', icon: 'file-import-outline' },
+      { screen: 'Export', label: 'reports:export.title', icon: 'file-export-outline' },
     ],
   },
 ] as const;
 
 export function DashboardMenu({ studioId }: { studioId: string }): ReactNode {
-  const { t } = useTranslation('studios');
+  const { t } = useTranslation(['studios', 'sessions', 'clients', 'plans', 'reports', 'imports']);
   const { navigate } = useNavigation();
 
   return GROUPS.map(({ name, rows }) => (
     <MenuGroup key={name} title={t(`dashboard.groups.${name}`)}>
-      {rows.map(({ screen, icon }) => (
-        <LinkRow
-          key={screen}
-          icon={icon}
-          label={t(`dashboard.rows.${screen}`)}
-          onPress={() => navigate(screen, { studioId })}
-        />
+      {rows.map(({ screen, label, icon }) => (
+        <LinkRow key={screen} icon={icon} label={t(label)} onPress={() => navigate(screen, { studioId })} />
       ))}
     </MenuGroup>
   ));

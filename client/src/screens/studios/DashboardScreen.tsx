@@ -15,6 +15,7 @@ import { LinkRow } from '../../components/menus/rows';
 import { useFormat } from '../../core/format';
 import { useNow } from '../../core/timers';
 import { dateOf, localStartOf, wallClock } from '../../core/wallClock';
+import { useHasNoClients } from '../../hooks/clients';
 import { useWatchedSession } from '../../hooks/live';
 import { useSchedule } from '../../hooks/sessions';
 import { useStudio } from '../../hooks/studios';
@@ -22,6 +23,7 @@ import { useMe } from '../../hooks/users';
 import type { ScreenProps } from '../../routes/params';
 import { SessionRow } from '../sessions/SessionRow';
 import { DashboardMenu } from './DashboardMenu';
+import { FirstSteps } from './FirstSteps';
 import { ScanButton } from './ScanButton';
 
 function LiveSessionRow({ session, onChange }: { session: Session; onChange(): void }): ReactNode {
@@ -30,13 +32,15 @@ function LiveSessionRow({ session, onChange }: { session: Session; onChange(): v
   return <SessionRow session={session} onPress={() => navigate('Roster', { sessionId: session.id })} />;
 }
 
-function Dashboard({ studio: { id: studioId, name, utcOffsetMin } }: { studio: Studio }): ReactNode {
+function Dashboard({ studio }: { studio: Studio }): ReactNode {
+  const { id: studioId, name, utcOffsetMin } = studio;
   const { t } = useTranslation(['studios', 'sessions']);
   const format = useFormat();
   const { navigate } = useNavigation();
   const day = dateOf(wallClock(useNow(60_000), utcOffsetMin));
   // Around midnight, the door is open for a session of yesterday or tomorrow.
   const schedule = useSchedule(studioId, { firstDay: addLocalDays(day, -1), lastDay: addLocalDays(day, 1) });
+  const isNew = useHasNoClients(studioId);
 
   function renderToday(sessions: Session[]): ReactNode {
     const ofToday = sessions.filter((session) => dateOf(localStartOf(session)) === day);
@@ -61,7 +65,7 @@ function Dashboard({ studio: { id: studioId, name, utcOffsetMin } }: { studio: S
     <Screen
       title={name}
       onRefresh={schedule.refetch}
-      footer={<ScanButton sessions={schedule.data} />}
+      footer={schedule.data?.length !== 0 && <ScanButton sessions={schedule.data} />}
       actions={
         <IconButton
           icon="calendar-week-outline"
@@ -70,6 +74,7 @@ function Dashboard({ studio: { id: studioId, name, utcOffsetMin } }: { studio: S
         />
       }
     >
+      {isNew && <FirstSteps studio={studio} />}
       <Section title={t('dashboard.today', { day: format.day(day) })}>
         <Loaded from={schedule}>{renderToday}</Loaded>
       </Section>

@@ -10,7 +10,7 @@ import { SessionSheet } from '../sessions/SessionSheet';
 
 /** Leads to the session whose door is open. If several are, it asks, with the one that starts nearest to now first. */
 export function ScanButton({ sessions }: { sessions?: Session[] }): ReactNode {
-  const { t } = useTranslation('studios');
+  const { t } = useTranslation(['studios', 'door']);
   const { navigate } = useNavigation();
   const [choices, setChoices] = useState<Session[]>([]);
 
@@ -35,7 +35,7 @@ export function ScanButton({ sessions }: { sessions?: Session[] }): ReactNode {
 
   return (
     <>
-      <Button icon="qrcode-scan" label={t('scan.button')} isDisabled={!sessions} onPress={findSession} />
+      <Button icon="qrcode-scan" label={t('door:scan.title')} isDisabled={!sessions} onPress={findSession} />
       {choices.length > 0 && (
         <SessionSheet title={t('scan.which')} sessions={choices} onPick={scan} onClose={() => setChoices([])} />
       )}

@@ -47,9 +47,7 @@ export function TeacherSheet({
           isOn={canCheckIn}
           onChange={(isOn) => setRights.mutate({ canCheckIn: isOn })}
         />
-        {teacher && (
-          <LinkRow icon="eye-outline" label={t('teachers.profile')} onPress={() => openProfile(teacher.id)} />
-        )}
+        {teacher && <LinkRow icon="eye-outline" label={t('publicProfile')} onPress={() => openProfile(teacher.id)} />}
         <LinkRow
           isDestructive
           icon="account-remove-outline"

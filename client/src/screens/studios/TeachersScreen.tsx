@@ -2,6 +2,7 @@ import type { Page } from '@eightcount/contract/schemas/common';
 import type { StudioTeacher } from '@eightcount/contract/schemas/studios';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
@@ -31,7 +32,9 @@ export function TeachersScreen({ navigation, route }: ScreenProps<'Teachers'>): 
           teacher ? (
             <Avatar name={teacher.displayName} url={teacher.avatarUrl} size={40} />
           ) : (
-            <Icon name="email-outline" />
+            <View className="w-10 items-center">
+              <Icon name="email-outline" />
+            </View>
           )
         }
         onPress={() => setOpenId(id)}

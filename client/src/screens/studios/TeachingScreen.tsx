@@ -8,13 +8,12 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { MenuGroup } from '../../components/menus/MenuGroup';
 import { InfoRow, LinkRow } from '../../components/menus/rows';
-import { SessionCard } from '../../components/sessions/SessionCard';
 import { useFormat } from '../../core/format';
 import { localStartOf } from '../../core/wallClock';
 import { useTeachingSchedule } from '../../hooks/sessions';
 import { useInvitations } from '../../hooks/studios';
 import { useMe, useUpdateMe } from '../../hooks/users';
-import { Fullness } from '../sessions/Fullness';
+import { StaffSessionCard } from '../sessions/StaffSessionCard';
 import { OpenInvitations } from './OpenInvitations';
 
 const BENEFITS = [
@@ -74,7 +73,7 @@ function TeachingSchedule(): ReactNode {
         />
         <LinkRow
           icon="eye-outline"
-          label={t('teachers.profile')}
+          label={t('publicProfile')}
           onPress={() => navigate('TeacherProfile', { teacherId: me.id })}
         />
       </MenuGroup>
@@ -94,11 +93,9 @@ function TeachingSchedule(): ReactNode {
         groupOf={(session) => format.day(localStartOf(session))}
         empty={{ icon: 'calendar-blank-outline', text: t(`teaching.empty.${when}`) }}
         renderItem={(session) => (
-          <SessionCard
+          <StaffSessionCard
             session={session}
             showsDay={false}
-            placeNote={session.roomName ?? undefined}
-            footer={<Fullness session={session} />}
             onPress={() => navigate('Roster', { sessionId: session.id })}
           />
         )}

@@ -1,6 +1,6 @@
 import type { NotificationKind, NotificationTopic } from '../schemas/notifications';
 
-/** A moderator's decision has no topic, so it can't be muted. */
+/** A failed refund and a moderator's decision have no topic, so they can't be muted. */
 export const TOPIC_OF_KIND: Record<NotificationKind, NotificationTopic | null> = {
   class_reminder: 'reminders',
   waitlist_offer: 'waitlist',
@@ -21,6 +21,7 @@ export const TOPIC_OF_KIND: Record<NotificationKind, NotificationTopic | null> =
   teacher_left: 'teaching',
   teaching_changed: 'teaching',
   schedule_clash: 'teaching',
+  refund_failed: null,
   content_removed: null,
   posting_stopped: null,
 };

@@ -6,6 +6,7 @@ export const notificationKind = z.enum([
   'waitlist_promoted',
   'hold_expired',
   'payment_refunded',
+  'refund_failed',
   'session_cancelled',
   'session_changed',
   'session_message',

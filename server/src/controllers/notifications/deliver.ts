@@ -15,7 +15,13 @@ interface Delivery {
 export const pushQueue = defineQueue<Delivery>('push-notification');
 export const mailQueue = defineQueue<Delivery>('mail-notification');
 
-const MAILED_KINDS: NotificationKind[] = ['waitlist_offer', 'waitlist_promoted', 'session_cancelled', 'studio_closed'];
+const MAILED_KINDS: NotificationKind[] = [
+  'waitlist_offer',
+  'waitlist_promoted',
+  'session_cancelled',
+  'studio_closed',
+  'refund_failed',
+];
 
 export async function queueDelivery(context: Context, all: { id: string; kind: NotificationKind }[]): Promise<void> {
   const toDelivery = ({ id }: { id: string }): Delivery => ({ notificationId: id });

@@ -13,6 +13,7 @@ function linkOf({ kind, payload }: NotificationDetails): string {
     case 'session_changed':
       return payload.bookingId ? linkPath('Ticket', payload.bookingId) : linkPath('Session', payload.sessionId);
     case 'payment_refunded':
+    case 'refund_failed':
       return payload.bookingId ? linkPath('Ticket', payload.bookingId) : linkPath('Subscriptions');
     case 'hold_expired':
     case 'session_message':

@@ -3,14 +3,19 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { removeLeftovers } from '../core/leftovers';
 import type { MediaStore } from '../ports/mediaStore';
 
 export function createDiskMediaStore(directory: string): MediaStore {
-  const pathOf = (key: string): string => path.join(directory, path.basename(key));
+  // Unfinished files are kept apart, so that finding the abandoned ones needs no list of the whole store.
+  const partials = path.join(directory, 'partial');
+  const pathOf = (key: string): string =>
+    path.join(key.endsWith('.partial') ? partials : directory, path.basename(key));
 
   return {
     async write(key, content) {
-      await mkdir(directory, { recursive: true });
+      await mkdir(partials, { recursive: true });
+      await removeLeftovers(partials);
       const partial = pathOf(`${randomUUID()}.partial`);
       try {
         await pipeline(content, createWriteStream(partial, { flush: true }));

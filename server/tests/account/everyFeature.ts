@@ -26,21 +26,10 @@ import {
 } from '@eightcount/dev/tests/builders/studios';
 import { aSection, publishBreakdown, setCounts } from '@eightcount/dev/tests/builders/training';
 import { anUpload, aReadyVideo } from '@eightcount/dev/tests/builders/videos';
-import sharp from 'sharp';
+import { aPhotoForm } from '../users/photo';
 
 /** Stands in Xenia's address, in her name, and in every text by or about her. */
 export const MARK = /xenia/i;
-
-/** A photo that names its photographer and where it was taken. */
-export async function aPhotoForm() {
-  const photo = await sharp({ create: { width: 900, height: 600, channels: 3, background: 'teal' } })
-    .withExif({ IFD0: { Artist: 'Xenia' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '52/1 31/1 0/1' } })
-    .jpeg()
-    .toBuffer();
-  const form = new FormData();
-  form.append('file', new Blob([photo]), 'xenia.jpg');
-  return form;
-}
 
 async function setUpPhone(xenia) {
   await xenia.call(authRoutes.requestCode, { body: { email: xenia.email } });

@@ -7,9 +7,11 @@ import { server } from '../support/server';
 export const fileOf = (url: string) =>
   path.join(server.context.settings.MEDIA_DIR, path.basename(new URL(url).pathname));
 
+/** Unfinished ones too. */
 export function storedFiles() {
   const folder = server.context.settings.MEDIA_DIR;
-  return existsSync(folder) ? readdirSync(folder).sort() : [];
+  const entries = existsSync(folder) ? readdirSync(folder, { recursive: true, withFileTypes: true }) : [];
+  return entries.flatMap((entry) => (entry.isFile() ? entry.name : [])).sort();
 }
 
 /** What ffprobe finds in a ready video. */

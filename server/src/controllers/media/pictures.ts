@@ -3,27 +3,45 @@ import { Readable } from 'node:stream';
 import sharp from 'sharp';
 import type { Context } from '../../core/context';
 import { Refusal } from '../../core/refusal';
+import { inTransaction, type Transaction } from '../../core/transaction';
+import { keepFile, withNewFile } from './newFiles';
 
 const MAX_PIXELS = 60_000_000;
 
-/** Stores a picture upright, cropped to size and without its metadata, and gives its key. */
-export async function storePicture(
-  { media }: Context,
-  original: Buffer,
-  size: { width: number; height: number },
-): Promise<string> {
-  let jpeg: Buffer;
-  try {
-    jpeg = await sharp(original, { limitInputPixels: MAX_PIXELS })
-      .rotate()
-      .resize(size)
-      .jpeg({ quality: 82 })
-      .toBuffer();
-  } catch {
-    throw new Refusal('not_a_picture');
-  }
+interface Size {
+  width: number;
+  height: number;
+}
 
+/** Upright, cropped to size and without its metadata. */
+async function toJpeg(original: Buffer, size: Size): Promise<Buffer> {
+  const picture = sharp(original, { limitInputPixels: MAX_PIXELS });
+  // A few bytes of SVG can take minutes to draw.
+  if ((await picture.metadata()).format === 'svg') throw new Error('Not a photo');
+  return picture.rotate().resize(size).jpeg({ quality: 82 }).toBuffer();
+}
+
+/** Stores a picture, and keeps it only if the transaction that `save` runs in commits. Without one, the key is null. */
+export async function withStoredPicture<Result>(
+  context: Context,
+  original: Buffer | null,
+  size: Size,
+  save: (tx: Transaction, key: string | null) => Promise<Result>,
+): Promise<Result> {
+  if (!original) return inTransaction(context, (tx) => save(tx, null));
+
+  const jpeg = await toJpeg(original, size).catch(() => Promise.reject(new Refusal('not_a_picture')));
   const key = `${randomUUID()}.jpg`;
-  await media.write(key, Readable.from([jpeg]));
-  return key;
+
+  return withNewFile(context, key, async () => {
+    await context.media.write(key, Readable.from([jpeg]));
+    return inTransaction(context, async (tx) => {
+      await keepFile(tx, key);
+      return save(tx, key);
+    });
+  });
+}
+
+export function storePicture(context: Context, original: Buffer, size: Size): Promise<string | null> {
+  return withStoredPicture(context, original, size, async (_, key) => key);
 }

@@ -6,7 +6,7 @@ import { inTransaction, type Transaction } from '../../core/transaction';
 import { getUser, lockUser, updateUser, type UserRow } from '../../queries/users/users';
 import { requireMayPost } from '../community/posting';
 import { indexTeacher } from '../discover/searchIndex';
-import { storePicture } from '../media/pictures';
+import { withStoredPicture } from '../media/pictures';
 import { queueFileRemoval } from '../media/removal';
 import { presentUser } from './present';
 
@@ -41,9 +41,8 @@ export async function updateOwnUser(context: Context, userId: string, changes: U
 
 export async function setOwnPicture(context: Context, userId: string, picture: Buffer | null): Promise<User> {
   if (picture) await requireMayPost(context, userId);
-  const avatarKey = picture && (await storePicture(context, picture, AVATAR_SIZE));
 
-  return inTransaction(context, async (tx) => {
+  return withStoredPicture(context, picture, AVATAR_SIZE, async (tx, avatarKey) => {
     const user = await lockLivingUser(tx, userId);
     await queueFileRemoval(tx, [user.avatarKey]);
     return presentUser(tx, await updateUser(tx.db, userId, { avatarKey }));

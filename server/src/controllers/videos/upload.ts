@@ -6,10 +6,11 @@ import type { Context } from '../../core/context';
 import { enqueue } from '../../core/queue';
 import { Refusal } from '../../core/refusal';
 import { inTransaction, type Transaction } from '../../core/transaction';
-import { lockUser } from '../../queries/users/users';
 import { findVideoOfUpload, insertVideo } from '../../queries/videos/videos';
 import { requireMayPost } from '../community/posting';
+import { keepFile, withNewFile } from '../media/newFiles';
 import { enforceRateLimit } from '../system/rateLimit';
+import { lockLivingUser } from '../users/ownUser';
 import { requireCreator, studioToPostFor } from './authors';
 import { encodingQueue } from './encode';
 import { keysOf } from './files';
@@ -45,14 +46,14 @@ async function receive({ media }: Context, parts: AsyncIterable<UploadPart>, key
 /** Gives the id of the new video, or of the one that an earlier try of this upload made. */
 async function record(tx: Transaction, creatorId: string, id: string, fields: NewVideo): Promise<string> {
   // The lock orders two tries of one upload, and an upload that outlasts its account.
-  const creator = await lockUser(tx.db, creatorId);
-  if (creator.deletedAt) throw new Refusal('signed_out');
+  const creator = await lockLivingUser(tx, creatorId);
 
   const earlier = fields.uploadId && (await findVideoOfUpload(tx.db, creatorId, fields.uploadId));
   if (earlier) return earlier.id;
 
   const studioId = await studioToPostFor(tx, creator, fields);
   await insertVideo(tx.db, { ...fields, id, creatorId, studioId, status: 'processing', createdAt: tx.clock.now() });
+  await keepFile(tx, keysOf(id).original);
   await enqueue(tx, encodingQueue, [{ videoId: id }]);
   return id;
 }
@@ -64,12 +65,9 @@ export async function uploadVideo(context: Context, userId: string, parts: Async
 
   const newId = randomUUID();
   const { original } = keysOf(newId);
-  let videoId: string | undefined;
-  try {
+  const videoId = await withNewFile(context, original, async () => {
     const fields = await receive(context, parts, original);
-    videoId = await inTransaction(context, (tx) => record(tx, userId, newId, fields));
-  } finally {
-    if (videoId !== newId) await context.media.remove(original);
-  }
+    return inTransaction(context, (tx) => record(tx, userId, newId, fields));
+  });
   return getVideo(context, userId, videoId);
 }

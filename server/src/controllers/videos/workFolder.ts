@@ -1,14 +1,18 @@
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { removeLeftovers } from '../../core/leftovers';
 
-const prefixOf = (videoId: string): string => `eightcount-encode-${videoId}-`;
+const PREFIX = 'eightcount-encode-';
+
+const prefixOf = (videoId: string): string => `${PREFIX}${videoId}-`;
 const removeFolder = (folder: string): Promise<void> => rm(folder, { recursive: true, force: true });
 
-/** Clears what a killed worker left of this video on this machine. */
+/** Clears what killed workers left on this machine: of this video, and of those that were finished elsewhere. */
 export async function removeOldWorkFolders(videoId: string): Promise<void> {
   const names = (await readdir(tmpdir())).filter((name) => name.startsWith(prefixOf(videoId)));
   await Promise.all(names.map((name) => removeFolder(path.join(tmpdir(), name))));
+  await removeLeftovers(tmpdir(), PREFIX);
 }
 
 /** ffmpeg needs files that it can seek in, and the media store may be on another machine. */

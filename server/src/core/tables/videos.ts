@@ -28,4 +28,5 @@ export interface VideoTables {
   videoStyles: { styleId: StyleId; createdAt: Date; videoId: string };
   likes: { userId: string; videoId: string; createdAt: Date };
   saves: { userId: string; videoId: string; createdAt: Date };
+  pendingFiles: { key: string; createdAt: Date };
 }

@@ -86,7 +86,7 @@ export const communityRoutes = {
   uphold: {
     method: 'POST',
     path: '/moderation/cases/:id/uphold',
-    summary: 'Removes reported content, stops its author from posting, or both, and tells them why',
+    summary: 'Removes reported content or a name, or stops its author from posting, and tells them why',
     access: 'moderator',
     params: idParams,
     body: verdict,

@@ -84,6 +84,13 @@ export const reviewCase = z.object({
 export type ReviewCase = z.output<typeof reviewCase>;
 
 export const verdict = z
-  .object({ reason: reportReason, removesContent: z.boolean(), stopsPosting: z.boolean() })
-  .refine(({ removesContent, stopsPosting }) => removesContent || stopsPosting, { path: ['removesContent'] });
+  .object({
+    reason: reportReason,
+    /** Of a profile, its picture and bio. */
+    removesContent: z.boolean(),
+    /** The name of the profile, or of the content's author. */
+    removesName: z.boolean().optional(),
+    stopsPosting: z.boolean(),
+  })
+  .refine((each) => each.removesContent || each.removesName || each.stopsPosting, { path: ['removesContent'] });
 export type Verdict = z.output<typeof verdict>;

@@ -42,7 +42,7 @@ export const notificationPayload = z
     currency: z.string(),
     returned: z.enum(['credit', 'refund', 'nothing']),
     /** What a moderator removed, and the code of the reason. */
-    content: z.enum(['video', 'comment', 'profile']),
+    content: z.enum(['video', 'comment', 'profile', 'name']),
     reason: z.string(),
     /** Written by the notification's author, and erased with their account. */
     note: z.string(),

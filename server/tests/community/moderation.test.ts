@@ -1,10 +1,13 @@
 import { communityRoutes } from '@eightcount/contract/routes/community';
+import { discoverRoutes } from '@eightcount/contract/routes/discover';
+import { profileRoutes } from '@eightcount/contract/routes/profiles';
 import { studioRoutes } from '@eightcount/contract/routes/studios';
 import { userRoutes } from '@eightcount/contract/routes/users';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { aComment, aModerator, block, commentsSeenBy, report } from '@eightcount/dev/tests/builders/community';
 import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
 import { aPerson, somePeople } from '@eightcount/dev/tests/builders/people';
+import { follow } from '@eightcount/dev/tests/builders/profiles';
 import { aStudio } from '@eightcount/dev/tests/builders/studios';
 import { breakdownsSeenBy, publishBreakdown } from '@eightcount/dev/tests/builders/training';
 import { aCreator, anUpload, aReadyVideo } from '@eightcount/dev/tests/builders/videos';
@@ -132,6 +135,30 @@ test("a studio's owner answers for its profile", async () => {
 
   expect(await studio.owner.call(studioRoutes.get, { params: { id: studio.id } })).toMatchObject({ bio: '' });
   expect(await notificationsOf(studio.owner, 'content_removed')).toHaveLength(1);
+});
+
+test.each([
+  ['teacher', () => aCreator('Rude Word'), /^User [0-9A-F]{4}$/],
+  ['studio', () => aStudio({ name: 'Rude Word' }), /^Studio [0-9A-F]{4}$/],
+])("a %s's removed name gives way to a neutral one, in search too", async (_, arrange, neutralName) => {
+  const profile = await arrange();
+  await follow(moderator, profile);
+  await report(dancer, 'profile', profile);
+
+  await uphold(profile, { removesContent: false, removesName: true });
+
+  expect((await moderator.call(profileRoutes.following, { query: {} })).items[0].name).toMatch(neutralName);
+  expect((await moderator.call(discoverRoutes.search, { query: { q: 'rude' } })).items).toEqual([]);
+});
+
+test('whoever loses their name is told why', async () => {
+  await report(creator, 'profile', dancer);
+
+  await uphold(dancer, { reason: 'impersonation', removesContent: false, removesName: true });
+
+  expect(await notificationsOf(dancer)).toMatchObject([
+    { title: 'A name of yours was removed', body: expect.stringContaining('posing as someone else') },
+  ]);
 });
 
 test('two decisions at once tell the author once', async () => {

@@ -3,17 +3,14 @@ import type { ReviewCase, Verdict } from '@eightcount/contract/schemas/community
 import type { Context } from '../../core/context';
 import { readCursor, toPage } from '../../core/paging';
 import { orNotFound, Refusal } from '../../core/refusal';
-import { inTransaction, type Transaction } from '../../core/transaction';
-import { deleteComment } from '../../queries/community/comments';
-import { findContent, isPersonalProfile, listContent, type ContentRow } from '../../queries/community/content';
+import { inTransaction } from '../../core/transaction';
+import { findContent, listContent } from '../../queries/community/content';
 import { closeReports, listOpenCases } from '../../queries/community/reports';
-import { updateStudio } from '../../queries/studios/studios';
-import { updateUser } from '../../queries/users/users';
-import { queueFileRemoval } from '../media/removal';
+import { lockUser } from '../../queries/users/users';
 import { notify } from '../notifications/notify';
-import { removeVideos } from '../videos/remove';
 import { stopPosting } from './posting';
 import { presentCase } from './present';
+import { removeContent, removeName } from './takeDown';
 
 export async function listReviewCases(context: Context, { cursor, limit }: PageQuery): Promise<Page<ReviewCase>> {
   const cases = await listOpenCases(context.db, { after: readCursor(cursor), limit: limit + 1 });
@@ -36,26 +33,21 @@ export async function closeCase({ db, clock }: Context, contentId: string): Prom
   if (!(await closeReports(db, contentId, clock.now()))) throw new Refusal('already_reviewed');
 }
 
-/** A profile keeps its name, which rosters and tickets need. */
-async function clearProfile(tx: Transaction, profile: ContentRow): Promise<void> {
-  if (isPersonalProfile(profile)) await updateUser(tx.db, profile.id, { bio: '', avatarKey: null });
-  else await updateStudio(tx.db, profile.id, { bio: '', pictureKey: null });
-  await queueFileRemoval(tx, [profile.pictureKey]);
-}
-
-async function removeContent(tx: Transaction, content: ContentRow, reason: Verdict['reason']): Promise<void> {
-  if (content.kind === 'video') await removeVideos(tx, [content.id]);
-  else if (content.kind === 'comment') await deleteComment(tx.db, content.id);
-  else await clearProfile(tx, content);
-
-  await notify(tx, [{ userId: content.authorId, kind: 'content_removed', payload: { content: content.kind, reason } }]);
-}
-
-export function upholdCase(context: Context, contentId: string, verdict: Verdict): Promise<void> {
+export function upholdCase(context: Context, contentId: string, { reason, ...verdict }: Verdict): Promise<void> {
   return inTransaction(context, async (tx) => {
     await closeCase(tx, contentId);
     const content = orNotFound(await findContent(tx.db, contentId));
-    if (verdict.stopsPosting) await stopPosting(tx, content.authorId, verdict.reason);
-    if (verdict.removesContent) await removeContent(tx, content, verdict.reason);
+    const { id: userId, deletedAt } = await lockUser(tx.db, content.authorId);
+    if (deletedAt) throw new Refusal('not_found');
+
+    if (verdict.stopsPosting) await stopPosting(tx, userId, reason);
+    if (verdict.removesContent) {
+      await removeContent(tx, content);
+      await notify(tx, [{ userId, kind: 'content_removed', payload: { content: content.kind, reason } }]);
+    }
+    if (verdict.removesName) {
+      await removeName(tx, content);
+      await notify(tx, [{ userId, kind: 'content_removed', payload: { content: 'name', reason } }]);
+    }
   });
 }

@@ -5,7 +5,7 @@ import { readCursor, toPage } from '../../core/paging';
 import { orNotFound, Refusal } from '../../core/refusal';
 import { findActiveBooking, findBooking, type BookingRow } from '../../queries/bookings/bookings';
 import { findBookingDetails, listBookingsOfUser } from '../../queries/bookings/details';
-import { findSessionDetails, listSessionDetails } from '../../queries/sessions/details';
+import { findSessionDetails } from '../../queries/sessions/details';
 import { presentBooking } from './present';
 
 export async function requireOwnBooking({ db }: Context, userId: string, bookingId: string): Promise<BookingRow> {
@@ -39,16 +39,10 @@ export async function listOwnBookings(
     after: readCursor(cursor),
     limit: limit + 1,
   });
-  const sessions = await listSessionDetails(
-    context.db,
-    bookings.map((booking) => booking.sessionId),
-  );
-  const sessionsById = new Map(sessions.map((session) => [session.id, session]));
-
   return toPage(
     bookings,
     limit,
-    (booking) => booking.startsAt,
-    (booking) => presentBooking(context, booking, orNotFound(sessionsById.get(booking.sessionId))),
+    (booking) => booking.session.startsAt,
+    (booking) => presentBooking(context, booking, booking.session),
   );
 }

@@ -26,7 +26,7 @@ export async function listNearbySessions(
     rows,
     limit,
     (row) => row.startsAt,
-    (row) => ({ ...presentSession(context, row), distanceKm: row.distanceKm }),
+    (row) => Object.assign(presentSession(context, row), { distanceKm: row.distanceKm }),
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@eightcount/contract/schemas/common';
+import type { Session } from '@eightcount/contract/schemas/sessions';
 import type { OwnVideo, Video, VideoChanges } from '@eightcount/contract/schemas/videos';
 import type { Context } from '../../core/context';
 import { toPage } from '../../core/paging';
@@ -6,22 +7,25 @@ import { Refusal } from '../../core/refusal';
 import { inTransaction } from '../../core/transaction';
 import { pickOwn } from '../../queries/videos/picks';
 import { updateVideo } from '../../queries/videos/videos';
+import { listSessionDetails } from '../../queries/sessions/details';
 import { requireMayPost } from '../community/posting';
+import { presentSession } from '../sessions/present';
 import { lockOwnVideo } from './access';
-import { loadRows, loadSessions } from './pages';
+import { loadRows } from './pages';
 import { presentVideo } from './present';
 import { getVideo } from './read';
 import { requireLinkableSession } from './sessionLinks';
 
 export async function listOwnVideos(context: Context, userId: string, query: PageQuery): Promise<Page<OwnVideo>> {
   const rows = await loadRows(context, userId, query, pickOwn);
-  const sessionIds = rows.flatMap((row) => [row.offeredSessionId, row.sessionId]);
-  const sessions = await loadSessions(context, sessionIds);
+  const linkedIds = rows.flatMap((row) => row.sessionId ?? []);
+  const linked = await listSessionDetails(context.db, linkedIds);
+  const sessions = new Map<string | null, Session>(linked.map((row) => [row.id, presentSession(context, row)]));
   return toPage(
     rows,
     query.limit,
     (row) => row.listedAt,
-    (row) => ({ ...presentVideo(context, row, sessions), linkedSession: sessions.get(row.sessionId) ?? null }),
+    (row) => ({ ...presentVideo(context, row), linkedSession: sessions.get(row.sessionId) ?? null }),
   );
 }
 

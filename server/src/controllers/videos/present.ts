@@ -1,15 +1,13 @@
-import type { Session } from '@eightcount/contract/schemas/sessions';
 import type { Video } from '@eightcount/contract/schemas/videos';
 import type { Context } from '../../core/context';
 import { mediaUrl } from '../../core/mediaLinks';
 import type { VideoDetails } from '../../queries/videos/details';
+import { presentSession } from '../sessions/present';
 import { presentPerson } from '../users/present';
 
-export type SessionsById = Map<string | null, Session>;
-
-export function presentVideo(context: Context, row: VideoDetails, sessions: SessionsById): Video {
+export function presentVideo(context: Context, row: VideoDetails): Video {
   const { creatorId, studioId, studioName } = row;
-  const offered = sessions.get(row.offeredSessionId);
+  const offered = row.offered && presentSession(context, row.offered);
 
   return {
     id: row.id,

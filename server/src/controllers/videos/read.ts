@@ -4,13 +4,12 @@ import type { Context } from '../../core/context';
 import { orNotFound } from '../../core/refusal';
 import { listVideoDetails } from '../../queries/videos/details';
 import { pickBelongingTo, pickFromAll, pickFromFollowed, pickOne, pickSaved } from '../../queries/videos/picks';
-import { loadPage, loadSessions } from './pages';
+import { loadPage } from './pages';
 import { presentVideo } from './present';
 
 export async function getVideo(context: Context, viewerId: string, videoId: string): Promise<Video> {
   const rows = await listVideoDetails(context.db, viewerId, pickOne(viewerId, videoId), context.clock.now());
-  const row = orNotFound(rows[0]);
-  return presentVideo(context, row, await loadSessions(context, [row.offeredSessionId]));
+  return presentVideo(context, orNotFound(rows[0]));
 }
 
 export function getFeed(context: Context, viewerId: string, query: FeedQuery): Promise<Page<Video>> {

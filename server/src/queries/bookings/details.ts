@@ -3,6 +3,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database';
 import type { Position } from '../../core/paging';
 import type { Tables } from '../../core/tables';
+import { readSession, sessionJson, type SessionDetails } from '../sessions/details';
 import type { BookingRow } from './bookings';
 
 /** A booking with all that its holder is shown of it. */
@@ -43,15 +44,15 @@ export function findBookingDetails(db: Database, userId: string, id: string): Pr
   return selectBookingDetails(db, userId).where('bookings.id', '=', id).executeTakeFirst();
 }
 
-export function listBookingsOfUser(
+export async function listBookingsOfUser(
   db: Database,
   userId: string,
   { isUpcoming, now, after, limit }: { isUpcoming: boolean; now: Date; after?: Position; limit: number },
-): Promise<(BookingDetails & { startsAt: Date })[]> {
+): Promise<(BookingDetails & { session: SessionDetails })[]> {
   const direction = isUpcoming ? 'asc' : 'desc';
   let query = selectBookingDetails(db, userId)
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
-    .select('sessions.startsAt')
+    .select(sessionJson.as('session'))
     .where(sql<boolean>`(sessions.ends_at > ${now} and bookings.status <> 'cancelled')`, '=', isUpcoming);
   if (!isUpcoming) query = query.where(isWorthListing);
   if (after) {
@@ -61,5 +62,10 @@ export function listBookingsOfUser(
       sql`(${after.at}, ${after.id})`,
     );
   }
-  return query.orderBy('sessions.startsAt', direction).orderBy('bookings.id', direction).limit(limit).execute();
+  const rows = await query
+    .orderBy('sessions.startsAt', direction)
+    .orderBy('bookings.id', direction)
+    .limit(limit)
+    .execute();
+  return rows.map((row) => ({ ...row, session: readSession(row.session) }));
 }

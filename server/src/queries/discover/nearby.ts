@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 import type { Position } from '../../core/paging';
 import type { Row } from '../../core/tables';
-import { selectSessionDetails, type SessionDetails } from '../sessions/details';
+import { readSession, sessionJson, type SessionDetails, type SessionJson } from '../sessions/details';
 import { distanceFrom, isStudioWithin, sessionsIn, type Area } from './area';
 
 /** Picks the page's ids from the index alone, and only then joins what a reply shows of them. */
-export function listSessionsIn(
+export async function listSessionsIn(
   db: Database,
   area: Area,
   { after, limit }: { after?: Position; limit: number },
@@ -14,14 +14,13 @@ export function listSessionsIn(
   const isAfter = after ? sql`and (starts_at, id) > (${after.at}, ${after.id})` : sql``;
   const earliest = sql`order by starts_at, id limit ${limit}`;
 
-  return selectSessionDetails(db)
-    .select(distanceFrom(area).as('distanceKm'))
-    .where(
-      sql<boolean>`sessions.id = any(array(select id from ${sessionsIn(area, sql`${isAfter} ${earliest}`)} ${earliest}))`,
-    )
-    .orderBy('sessions.startsAt')
-    .orderBy('sessions.id')
-    .execute();
+  const { rows } = await sql<{ session: SessionJson; distanceKm: number }>`
+    select ${sessionJson} as session, ${distanceFrom(area)} as distance_km
+    from sessions join studios on studios.id = sessions.studio_id
+    where sessions.id = any(array(select id from ${sessionsIn(area, sql`${isAfter} ${earliest}`)} ${earliest}))
+    order by sessions.starts_at, sessions.id
+  `.execute(db);
+  return rows.map(({ session, distanceKm }) => Object.assign(readSession(session), { distanceKm }));
 }
 
 type NearbyStudioRow = Pick<Row<'studios'>, 'id' | 'name' | 'pictureKey' | 'address' | 'lat' | 'lng' | 'currency'> & {

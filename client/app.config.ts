@@ -62,11 +62,14 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: en.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // Never asked for, but the library links Core Motion, and the App Store refuses that without a text.
+        motionUsagePermission: en.NSMotionUsageDescription,
       },
     ],
     ['expo-calendar', { calendarPermission: en.NSCalendarsUsageDescription, remindersPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
     'expo-video',
+    '@react-native-vector-icons/material-design-icons',
     '@react-native-community/datetimepicker',
   ],
 };

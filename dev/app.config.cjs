@@ -3,4 +3,14 @@ const { getConfig } = require('expo/config');
 
 const { exp } = getConfig(path.join(__dirname, '../client'), { isPublicConfig: true });
 
-module.exports = { ...exp, name: 'Eightcount Dev', platforms: ['ios', 'android', 'web'], web: { output: 'single' } };
+// An id of its own, so that it doesn't take the place and the sign-in of the released app.
+const id = `${exp.android.package}.dev`;
+
+module.exports = {
+  ...exp,
+  name: 'Eightcount Dev',
+  ios: { ...exp.ios, bundleIdentifier: id },
+  android: { ...exp.android, package: id },
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single' },
+};

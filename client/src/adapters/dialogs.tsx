@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parse, parseISO, endOfDay } from 'date-fns';
+import { endOfDay, format, max, min, parse, parseISO } from 'date-fns';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Alert, Platform, View } from 'react-native';
@@ -18,11 +18,11 @@ function toDates({ mode, value, minDate, maxDate }: DateTimeDialogProps): {
   minimumDate?: Date;
   maximumDate?: Date;
 } {
-  return {
-    value: parse(value, PATTERNS[mode], PLAIN_DAY),
-    minimumDate: minDate ? parseISO(minDate) : undefined,
-    maximumDate: maxDate ? endOfDay(parseISO(maxDate)) : undefined,
-  };
+  const date = parse(value, PATTERNS[mode], PLAIN_DAY);
+  const minimumDate = minDate ? parseISO(minDate) : undefined;
+  const maximumDate = maxDate ? endOfDay(parseISO(maxDate)) : undefined;
+  // iOS shows the nearest day in range without reporting it, so Done would give the old one.
+  return { value: max([min([date, maximumDate ?? date]), minimumDate ?? 0]), minimumDate, maximumDate };
 }
 
 function AndroidDialog(props: DateTimeDialogProps): ReactNode {
@@ -32,6 +32,7 @@ function AndroidDialog(props: DateTimeDialogProps): ReactNode {
       ...toDates(props),
       mode,
       onDismiss,
+      onError: onDismiss,
       onValueChange: (_, date) => onPick(format(date, PATTERNS[mode])),
     }),
   );

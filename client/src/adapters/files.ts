@@ -4,6 +4,7 @@ import type { Files } from '../ports/files';
 const downloads = new Directory(Paths.document, 'downloads');
 
 export const files: Files = {
+  exists: (uri) => new File(uri).exists,
   upload: ({ uri, url, headers, fields, onProgress, signal }) =>
     new File(uri).upload(url, {
       uploadType: UploadType.MULTIPART,
@@ -11,6 +12,8 @@ export const files: Files = {
       parameters: fields,
       headers,
       signal,
+      // In the background iOS waits for days for a server that is out of reach, so only what can be cancelled goes there.
+      sessionType: signal ? 'background' : 'foreground',
       onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
     }),
   async download(url, name) {

@@ -10,7 +10,8 @@ const KM_PER_DEGREE = 111;
 function NativeMap({ label, center, radiusKm, pins, onPinPress, onPlacePress, isStatic = false }: MapProps): ReactNode {
   const { scheme, colors } = useTheme();
   const latitudeDelta = (2 * radiusKm) / KM_PER_DEGREE;
-  const longitudeDelta = latitudeDelta / Math.cos((center.lat * Math.PI) / 180);
+  // Near a pole the span has no end, and Apple's map throws on it.
+  const longitudeDelta = Math.min(latitudeDelta / Math.cos((center.lat * Math.PI) / 180), 180);
 
   return (
     <MapView

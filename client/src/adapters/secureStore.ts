@@ -1,4 +1,11 @@
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import type { SecureStore } from '../ports/secureStore';
 
-export const secureStore: SecureStore = { get: getItemAsync, set: setItemAsync, remove: deleteItemAsync };
+// iOS may start the app on a locked phone, as when an upload ends. By default it would then find no token.
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStore: SecureStore = {
+  get: getItemAsync,
+  set: (key, value) => setItemAsync(key, value, OPTIONS),
+  remove: deleteItemAsync,
+};

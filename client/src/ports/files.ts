@@ -10,6 +10,8 @@ export interface FileUpload {
 
 /** Large files, which never pass through JavaScript's memory. */
 export interface Files {
+  /** The phone may clear a picked file away when it needs the room. */
+  exists(uri: string): boolean;
   upload(upload: FileUpload): Promise<{ status: number; body: string }>;
   /** Keeps a file under `name`, and gives its size in bytes. */
   download(url: string, name: string): Promise<number>;

@@ -4,6 +4,7 @@ import axios from 'axios';
 const downloads = new Map<string, string>();
 
 export const files: Files = {
+  exists: () => true,
   async upload({ uri, url, headers, fields, onProgress, signal }) {
     const file = await (await fetch(uri)).blob();
     const { status, data } = await axios.postForm(

@@ -1,4 +1,4 @@
-import { openAsBlob } from 'node:fs';
+import { existsSync, openAsBlob } from 'node:fs';
 import type { Ports } from '@eightcount/client/src/ports';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, Linking, Pressable, TextInput, View } from 'react-native';
@@ -105,6 +105,7 @@ export function portsOfPhone(): Ports {
       shareText: async (text) => void phone.sharedTexts.push(text),
     },
     files: {
+      exists: existsSync,
       upload,
       download,
       uriOfDownload: (name) => (phone.downloads.has(name) ? `file:///downloads/${name}` : null),

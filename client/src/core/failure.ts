@@ -6,6 +6,7 @@ export type FailureCode =
   | RefusalCode
   | 'offline'
   | 'unreachable'
+  | 'file_gone'
   | 'payment_declined'
   | 'payment_cancelled'
   | 'payment_timed_out'

@@ -5,21 +5,28 @@ import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { FailureCode } from '../core/failure';
 import { formatFor } from '../core/format';
-import { de } from './de';
-import { en } from './en';
+import * as de from './de';
+import * as en from './en';
+
+type Texts = typeof en & { errors: Record<FailureCode, string> };
+type WordedCodes<Area> = Area extends { errors: infer Sentences } ? keyof Sentences : never;
+
+/** Gathers the areas' `errors`. Unless a language has every text, and every code a sentence, this doesn't compile. */
+function textsOf(areas: typeof en): Texts {
+  const sentences = Object.values(areas).map((area) => ('errors' in area ? area.errors : {}));
+  const errors: Record<WordedCodes<(typeof en)[keyof typeof en]>, string> = Object.assign({}, ...sentences);
+  return { ...areas, errors };
+}
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en & { errors: Record<FailureCode, string> };
+    resources: Texts;
   }
 }
 
-// German has every text that English has, or this doesn't compile.
-const resources: Record<string, typeof en> = { en, de };
-
 void i18n.use(initReactI18next).init({
-  resources,
+  resources: { en: textsOf(en), de: textsOf(de) },
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',

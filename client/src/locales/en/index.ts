@@ -1,62 +1,20 @@
-import account from './account.json';
-import auth from './auth.json';
-import bookings from './bookings.json';
-import clients from './clients.json';
-import common from './common.json';
-import community from './community.json';
-import discover from './discover.json';
-import door from './door.json';
-import imports from './imports.json';
-import notifications from './notifications.json';
-import places from './places.json';
-import plans from './plans.json';
-import profiles from './profiles.json';
-import progress from './progress.json';
-import reports from './reports.json';
-import sessions from './sessions.json';
-import studios from './studios.json';
-import training from './training.json';
-import users from './users.json';
-import videos from './videos.json';
-
-const errors = {
-  ...auth.errors,
-  ...bookings.errors,
-  ...clients.errors,
-  ...common.errors,
-  ...community.errors,
-  ...door.errors,
-  ...imports.errors,
-  ...plans.errors,
-  ...profiles.errors,
-  ...progress.errors,
-  ...reports.errors,
-  ...sessions.errors,
-  ...studios.errors,
-  ...training.errors,
-  ...videos.errors,
-};
-
-export const en = {
-  account,
-  auth,
-  bookings,
-  clients,
-  common,
-  community,
-  discover,
-  door,
-  imports,
-  notifications,
-  places,
-  plans,
-  profiles,
-  progress,
-  reports,
-  sessions,
-  studios,
-  training,
-  users,
-  videos,
-  errors,
-};
+export { default as account } from './account.json';
+export { default as auth } from './auth.json';
+export { default as bookings } from './bookings.json';
+export { default as clients } from './clients.json';
+export { default as common } from './common.json';
+export { default as community } from './community.json';
+export { default as discover } from './discover.json';
+export { default as door } from './door.json';
+export { default as imports } from './imports.json';
+export { default as notifications } from './notifications.json';
+export { default as places } from './places.json';
+export { default as plans } from './plans.json';
+export { default as profiles } from './profiles.json';
+export { default as progress } from './progress.json';
+export { default as reports } from './reports.json';
+export { default as sessions } from './sessions.json';
+export { default as studios } from './studios.json';
+export { default as training } from './training.json';
+export { default as users } from './users.json';
+export { default as videos } from './videos.json';

@@ -1,11 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { failureCode } from '../core/failure';
 import { onSignOut } from '../stores/auth';
+import { createPersister } from './persister';
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -21,8 +20,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'server-data', throttleTime: 100 }),
+const KEEPING: Omit<PersistQueryClientOptions, 'queryClient' | 'persister'> = {
   // A ticket must open however long the phone has been offline.
   maxAge: Infinity,
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
@@ -33,6 +31,7 @@ const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
 
 export function ServerDataProvider({ children }: { children: ReactNode }): ReactNode {
   const [client] = useState(createQueryClient);
+  const [persister] = useState(createPersister);
 
   useEffect(() => onSignOut(() => client.clear()), [client]);
   useEffect(() => {
@@ -41,7 +40,12 @@ export function ServerDataProvider({ children }: { children: ReactNode }): React
   }, []);
 
   return (
-    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={{ ...KEEPING, persister }}
+      // After the clock was set back, stored data would pass for fresh.
+      onSuccess={() => client.invalidateQueries({ refetchType: 'none' })}
+    >
       {children}
     </PersistQueryClientProvider>
   );

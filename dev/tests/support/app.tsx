@@ -6,8 +6,8 @@ import { act, render } from '@testing-library/react-native';
 import { stores } from 'zustand';
 import { phone, portsOfPhone } from './phone';
 
-// The cache is written at most this long after it changes.
-const CACHE_WRITE_MS = 150;
+// Lets a reply that is on its way reach the phone's storage.
+const SETTLING_MS = 150;
 
 let running = null;
 
@@ -20,7 +20,7 @@ export function openApp({ as, link = null, ports } = {}) {
 
 /** Ends the app's process: its memory is gone, and what it stored stays. */
 export async function closeApp() {
-  await sleep(CACHE_WRITE_MS);
+  await sleep(SETTLING_MS);
   running?.unmount();
   running = null;
 

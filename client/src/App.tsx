@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/feedback/ToastHost';
 import { useAppliedLanguage, useAppliedScheme, useStartedServices } from './hooks/startup';
 import type { Ports } from './ports';
@@ -22,7 +22,7 @@ export function App({ ports }: { ports: Ports }): ReactNode {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <PortsContext value={ports}>
             <ServerDataProvider>

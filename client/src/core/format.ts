@@ -1,19 +1,22 @@
+import { addLocalDays } from '@eightcount/contract/rules/localDates';
 import { formatMoney } from '@eightcount/contract/rules/money';
 import { STYLES, type StyleId } from '@eightcount/contract/schemas/styles';
 import type { Language } from '@eightcount/contract/schemas/users';
 import { getLocales } from 'expo-localization';
 import i18n from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { dateOf, localStartOf, wallClock, type PlacedTime } from './wallClock';
+import { dateOf, localStartOf, today, wallClock, type PlacedTime } from './wallClock';
 
 /** Dates and times come in as wall-clock text: `2027-03-23T19:00`, or the part of it that is shown. */
 export interface Format {
   locale: string;
   /** Tue 23 Mar */
   day(local: string): string;
+  /** Today, Tomorrow, Yesterday or Tuesday 23 March, by the clock at that offset or else by the phone's. */
+  dayHeading(local: string, utcOffsetMin?: number): string;
   /** 23 Mar 2027 */
   date(local: string): string;
-  /** 19:00, or 7:00 PM */
+  /** 07:00, or 7:00 AM */
   time(local: string): string;
   /** Tue 23 Mar, 19:00 */
   dayAndTime(local: string): string;
@@ -40,12 +43,22 @@ function createFormat(language: Language): Format {
     return formatter.format(new Date(utc));
   }
 
+  const hour = show('2000-01-01T13:00:00Z', { hour: 'numeric' }).includes('13') ? '2-digit' : 'numeric';
+
   const format: Format = {
     locale,
     dateAs: (local, options) => show(`${dateOf(local)}T00:00:00Z`, options),
     day: (local) => format.dateAs(local, { weekday: 'short', day: 'numeric', month: 'short' }),
+    dayHeading(local, utcOffsetMin) {
+      const [day, now] = [dateOf(local), today(utcOffsetMin)];
+      if (day === now) return t('today');
+      if (day === addLocalDays(now, 1)) return t('tomorrow');
+      if (day === addLocalDays(now, -1)) return t('yesterday');
+      const year = day.slice(0, 4) === now.slice(0, 4) ? undefined : 'numeric';
+      return format.dateAs(day, { weekday: 'long', day: 'numeric', month: 'long', year });
+    },
     date: (local) => format.dateAs(local, { day: 'numeric', month: 'short', year: 'numeric' }),
-    time: (local) => show(`2000-01-01T${local.slice(-5)}:00Z`, { hour: 'numeric', minute: '2-digit' }),
+    time: (local) => show(`2000-01-01T${local.slice(-5)}:00Z`, { hour, minute: '2-digit' }),
     dayAndTime: (local) => `${format.day(local)}, ${format.time(local)}`,
     ownTime(time) {
       const own = wallClock(time.startsAt);

@@ -1,3 +1,4 @@
+import type { ServerEvents } from '@eightcount/contract/schemas/live';
 import type { Session } from '@eightcount/contract/schemas/sessions';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
@@ -64,10 +65,10 @@ export function useWatchedSession(sessionId: string, onChange?: () => void): voi
   const client = useQueryClient();
   const socket = useContext(SocketContext);
 
-  const update = useEffectEvent((event: { sessionId: string; spotsLeft: number }) => {
-    if (event.sessionId !== sessionId) return;
+  const update = useEffectEvent(({ sessionId: changedId, ...news }: ServerEvents['session:spots']) => {
+    if (changedId !== sessionId) return;
     const key = keyOf(sessionService.get, { params: { id: sessionId } });
-    client.setQueryData<Session>(key, (session) => session && { ...session, spotsLeft: event.spotsLeft });
+    client.setQueryData<Session>(key, (session) => session && { ...session, ...news });
     onChange?.();
   });
 

@@ -59,6 +59,19 @@ export function useData<R extends Route>(
   });
 }
 
+/** Loads a route's reply ahead of need, and stores it on the phone for `useData` to find. */
+export function keepOffline<R extends Route>(
+  client: QueryClient,
+  call: Call<R>,
+  input: InputOf<R>,
+): Promise<ReplyOf<R>> {
+  return client.fetchQuery({
+    ...toQueryOptions({ keepOffline: true }),
+    queryKey: keyOf(call, input),
+    queryFn: () => send(call.route, input as AnyInput),
+  });
+}
+
 type ItemOf<R extends Route> = ReplyOf<R> extends Page<infer Item> ? Item : never;
 
 const allItems = <Item>({ pages }: InfiniteData<Page<Item>>): Item[] => pages.flatMap((page) => page.items);
@@ -92,6 +105,11 @@ export async function refreshData(client: QueryClient): Promise<void> {
   // A first load that is under way wouldn't restart by itself, and its answer may be from before the change.
   await client.cancelQueries(unsteady);
   await client.invalidateQueries(unsteady);
+}
+
+export function useRefreshAll(): () => Promise<void> {
+  const client = useQueryClient();
+  return () => refreshData(client);
 }
 
 interface ChangeOptions<Input, Reply> {

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useTheme } from '../providers/theme';
+import { GuardedScreen } from './GuardedScreen';
 import type { RootParams, Screens } from './params';
 
 const Stack = createStackNavigator();
@@ -31,7 +32,10 @@ export function Navigation({
 /** Opens on the first of `screens`. Each screen draws its own header, through `Screen`. */
 export function ScreenStack({ screens }: { screens: Partial<Screens<RootParams>> }): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      screenLayout={({ children }) => <GuardedScreen>{children}</GuardedScreen>}
+    >
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component as ComponentType} />
       ))}

@@ -1,29 +1,32 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Loaded } from '../components/feedback/Loaded';
+import { CrashGuard } from '../components/feedback/CrashGuard';
+import { Spinner } from '../components/feedback/Loaded';
 import { MeContext, useOwnAccount } from '../hooks/users';
 import { useAuthStore } from '../stores/auth';
 import { useWaitingLink } from './linking';
 import { Navigation, ScreenStack } from './Navigation';
 import { FIRST_RUN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 import { SignedIn } from './SignedIn';
+import { StartFailure } from './StartFailure';
 
 function Account({ takeLink }: { takeLink(): Promise<string | null> }): ReactNode {
+  const { data: me, error, refetch } = useOwnAccount();
+  if (!me) return error ? <StartFailure error={error} onRetry={refetch} /> : <Spinner />;
+
   return (
-    <Loaded from={useOwnAccount()}>
-      {(me) => (
-        <MeContext value={me}>
-          {me.displayName && me.termsAcceptedAt ? (
-            <SignedIn takeLink={takeLink} />
-          ) : (
-            <Navigation>
-              <ScreenStack screens={FIRST_RUN_SCREENS} />
-            </Navigation>
-          )}
-        </MeContext>
-      )}
-    </Loaded>
+    <CrashGuard fallback={(retry) => <StartFailure onRetry={retry} />}>
+      <MeContext value={me}>
+        {me.displayName && me.termsAcceptedAt ? (
+          <SignedIn takeLink={takeLink} />
+        ) : (
+          <Navigation>
+            <ScreenStack screens={FIRST_RUN_SCREENS} />
+          </Navigation>
+        )}
+      </MeContext>
+    </CrashGuard>
   );
 }
 

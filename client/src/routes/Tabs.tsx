@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '../hooks/notifications';
 import { useTheme } from '../providers/theme';
@@ -11,6 +12,7 @@ import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { MeScreen } from '../screens/users/MeScreen';
 import { FeedScreen } from '../screens/videos/FeedScreen';
 import { COLORS } from '../theme/colors';
+import { GuardedScreen } from './GuardedScreen';
 import type { TabParams } from './params';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -30,6 +32,7 @@ export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const tabWidth = useWindowDimensions().width / Object.keys(ICONS).length;
   const unread = useUnreadCount();
 
   function optionsOf(name: keyof TabParams): BottomTabNavigationOptions {
@@ -40,7 +43,9 @@ export function Tabs(): ReactNode {
       tabBarAccessibilityLabel: t(`tabs.${name}`),
       tabBarActiveTintColor: colors.accent,
       tabBarInactiveTintColor: colors['ink-soft'],
-      tabBarLabelStyle: { fontSize: 11 },
+      tabBarLabelPosition: 'below-icon',
+      // On a narrow phone, a German label also needs the tab's padding.
+      tabBarLabelStyle: { fontSize: 11, minWidth: tabWidth },
       tabBarStyle: { backgroundColor: colors.canvas, borderTopColor: colors.line, height: BAR_HEIGHT + bottom },
       tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors['on-accent'] },
       tabBarIcon: ({ focused, color }) => (
@@ -50,7 +55,10 @@ export function Tabs(): ReactNode {
   }
 
   return (
-    <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
+    <Tab.Navigator
+      screenOptions={({ route }) => optionsOf(route.name)}
+      screenLayout={({ children }) => <GuardedScreen isTab>{children}</GuardedScreen>}
+    >
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />

@@ -15,8 +15,7 @@ import { useConnectionStore } from '../stores/connection';
 
 export const http = axios.create({ timeout: 20_000, responseType: 'text', validateStatus: null });
 
-export function authorizationHeader(): { authorization?: string } {
-  const { token } = useAuthStore.getState();
+export function authorizationHeader(token = useAuthStore.getState().token): { authorization?: string } {
   return token ? { authorization: `Bearer ${token}` } : {};
 }
 

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Text } from '../text/Text';
+
+/** VoiceOver wouldn't say that a `tab` can be pressed. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface Option<Value> {
   value: Value;
@@ -20,7 +23,7 @@ export function Segments<Value extends string>({ options, value, onChange }: Pro
       {options.map((option) => (
         <Pressable
           key={option.value}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={option.label}
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -21,6 +21,22 @@ export function Spinner(): ReactNode {
   );
 }
 
+export interface FailureStateProps {
+  error?: unknown;
+  onRetry(): void;
+}
+
+export function FailureState({ error, onRetry }: FailureStateProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={isPassing(error) ? 'cloud-off-outline' : 'alert-circle-outline'}
+      text={describeFailure(error)}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  );
+}
+
 /** Draws the loading and error states, and `children` once there is data. */
 export function Loaded<Value>({
   from,
@@ -29,16 +45,8 @@ export function Loaded<Value>({
   from: Loadable<Value>;
   children: (value: Value) => ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
   const { data, error, refetch } = from;
 
   if (data !== undefined) return children(data);
-  if (!error) return <Spinner />;
-  return (
-    <EmptyState
-      icon={isPassing(error) ? 'cloud-off-outline' : 'alert-circle-outline'}
-      text={describeFailure(error)}
-      action={{ label: t('retry'), onPress: refetch }}
-    />
-  );
+  return error ? <FailureState error={error} onRetry={refetch} /> : <Spinner />;
 }

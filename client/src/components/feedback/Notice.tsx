@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { describeFailure } from '../../core/failure';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -12,10 +12,17 @@ const TONES = {
 } as const;
 
 export function Notice({ tone = 'info', text }: { tone?: keyof typeof TONES; text: string }): ReactNode {
+  const isError = tone === 'error';
+
+  // VoiceOver speaks neither an alert nor a live region by itself.
+  useEffect(() => {
+    if (isError) AccessibilityInfo.announceForAccessibility(text);
+  }, [isError, text]);
+
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? 'off' : 'polite'}
       className="flex-row overflow-hidden rounded-xl bg-card"
     >
       <View className={`w-1.5 ${TONES[tone].stripe}`} />

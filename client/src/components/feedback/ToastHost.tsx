@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { Text } from '../text/Text';
 
 function ToastCard({ stripe, toast }: { stripe: string; toast: ToastConfigParams<unknown> }): ReactNode {
@@ -28,5 +28,18 @@ const CONFIG = {
 };
 
 export function ToastHost(): ReactNode {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 8} />;
+  const insets = useSafeAreaInsets();
+  const shown = useRef<ToastShowParams>(null);
+
+  // When a sheet closes, its toast moves to the host below.
+  useEffect(() => () => void (shown.current && Toast.show(shown.current)), []);
+
+  return (
+    <Toast
+      config={CONFIG}
+      topOffset={insets.top + 8}
+      onShow={(toast) => (shown.current = toast)}
+      onHide={() => (shown.current = null)}
+    />
+  );
 }

@@ -1,8 +1,10 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../providers/theme';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
+
+const SHEET_OPENING_MS = 300;
 
 export interface TextBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -13,9 +15,19 @@ export interface TextBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'>
 }
 
 /** The bare input. Its label is for screen readers: a form shows it through `Field`. */
-export function TextBox({ label, icon, unit, ...input }: TextBoxProps): ReactNode {
+export function TextBox({ label, icon, unit, autoFocus, ref, ...input }: TextBoxProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => box.current as TextInput, []);
+
+  // Android shows no keyboard for an input that takes the focus while its sheet is still opening.
+  const focusesLate = autoFocus && Platform.OS === 'android';
+  useEffect(() => {
+    if (!focusesLate) return;
+    const timer = setTimeout(() => box.current?.focus(), SHEET_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [focusesLate]);
 
   return (
     <View
@@ -23,7 +35,9 @@ export function TextBox({ label, icon, unit, ...input }: TextBoxProps): ReactNod
     >
       {icon && <Icon name={icon} size={22} />}
       <TextInput
+        ref={box}
         aria-label={label}
+        autoFocus={autoFocus && !focusesLate}
         placeholderTextColor={colors['ink-soft']}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         onFocus={() => setIsFocused(true)}

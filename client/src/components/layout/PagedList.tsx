@@ -10,6 +10,8 @@ import { PullToRefresh } from '../feedback/PullToRefresh';
 import { Text } from '../text/Text';
 import { GUTTER } from './Screen';
 
+const GAP = 12;
+
 interface Props<Item> {
   from: UseInfiniteQueryResult<Item[]>;
   renderItem(item: Item): ReactNode;
@@ -17,6 +19,10 @@ interface Props<Item> {
   groupOf?: (item: Item) => string;
   header?: ReactElement;
   empty: EmptyStateProps;
+  /** More than one makes a grid, which has no groups. */
+  columns?: number;
+  /** For a pull that reloads more than the list. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualised list with all its states. Put it in a `Screen` that doesn't scroll. */
@@ -26,15 +32,18 @@ export function PagedList<Item extends { id: string }>({
   groupOf,
   header,
   empty,
+  columns = 1,
+  onRefresh = from.refetch,
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
   const { data: items = [], hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = from;
+  const cellPadding = { paddingHorizontal: columns > 1 ? GAP / 2 : 0 };
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
     const previous = items[index - 1];
     const opensGroup = groupOf && (!previous || groupOf(previous) !== groupOf(item));
     return (
-      <View className="gap-2 pb-3">
+      <View className="gap-2 pb-3" style={cellPadding}>
         {opensGroup && (
           <Text variant="heading" className={previous ? 'pt-2' : ''}>
             {groupOf(item)}
@@ -52,14 +61,21 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
+      numColumns={columns}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
       // Otherwise an item that is added at the top would appear out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingVertical: 8 }}
-      refreshControl={<PullToRefresh refresh={from.refetch} />}
-      ListHeaderComponent={header && <View className="gap-4 pb-4">{header}</View>}
+      contentContainerStyle={{ paddingHorizontal: GUTTER - cellPadding.paddingHorizontal, paddingVertical: 8 }}
+      refreshControl={<PullToRefresh refresh={onRefresh} />}
+      ListHeaderComponent={
+        header && (
+          <View className="gap-4 pb-4" style={cellPadding}>
+            {header}
+          </View>
+        )
+      }
       ListEmptyComponent={<Loaded from={from}>{() => <EmptyState {...empty} />}</Loaded>}
       ListFooterComponent={isFetchingNextPage ? <Spinner /> : retry}
     />

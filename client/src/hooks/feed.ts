@@ -53,19 +53,22 @@ export function patchFeed(client: QueryClient, patch: (video: Video) => Video): 
   );
 }
 
-/** Makes the feed start afresh when it is next shown. */
-export function markFeedOutdated(client: QueryClient): void {
-  void client.invalidateQueries({ queryKey, refetchType: 'none' });
+export function showFollowInFeed(client: QueryClient, authorId: string, isFollowing: boolean): void {
+  patchFeed(client, (video) => (authorOf(video).id === authorId ? { ...video, isFollowing } : video));
 }
 
-/** A fresh video also has news for the others that share its author or its class. */
+/** Makes the feed start afresh when it is next shown. */
+export function markFeedOutdated(client: QueryClient, scope: FeedScope): void {
+  void client.invalidateQueries({ queryKey: keyOf(videoService.feed, { query: { scope } }), refetchType: 'none' });
+}
+
+/** A fresh video also has news for the others that share its class. */
 function withNewsFrom(fresh: Video, video: Video): Video {
   if (video.id === fresh.id) return fresh;
 
-  const { isFollowing } = authorOf(video).id === authorOf(fresh).id ? fresh : video;
   const session = fresh.offer?.session;
   const offer = session && video.offer?.session.id === session.id ? { ...video.offer, session } : video.offer;
-  return { ...video, isFollowing, offer };
+  return { ...video, offer };
 }
 
 export interface Feed {

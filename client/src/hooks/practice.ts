@@ -11,7 +11,8 @@ import { refreshData } from './serverData';
 const RETRY_MS = 30_000;
 const FINAL_REFUSALS: FailureCode[] = ['not_found', 'invalid_input'];
 
-function markPractised({ videoId, seconds }: Pick<NewPractice, 'videoId' | 'seconds'>): void {
+/** Notes the seconds really played. It can't fail: the outbox sends them when it can. */
+export function markPractised({ videoId, seconds }: Pick<NewPractice, 'videoId' | 'seconds'>): void {
   const practice = {
     id: randomUUID(),
     videoId,
@@ -19,11 +20,6 @@ function markPractised({ videoId, seconds }: Pick<NewPractice, 'videoId' | 'seco
     at: new Date().toISOString(),
   };
   usePracticeStore.setState(({ unsent }) => ({ unsent: [...unsent, practice] }));
-}
-
-/** Gives a function that notes the seconds really played. It can't fail: the outbox sends them when it can. */
-export function useMarkPractised(): typeof markPractised {
-  return markPractised;
 }
 
 export function useUnsentPracticeCount(): number {

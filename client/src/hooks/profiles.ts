@@ -1,6 +1,8 @@
 import type { ProfileSummary, StudioProfile, TeacherProfile } from '@eightcount/contract/schemas/profiles';
 import type { Session } from '@eightcount/contract/schemas/sessions';
+import { useQueryClient } from '@tanstack/react-query';
 import { profileService } from '../services/profiles';
+import { markFeedOutdated, showFollowInFeed } from './feed';
 import { useChange, useData, usePagedData, type Change, type Data, type PagedData } from './serverData';
 
 export function useTeacherProfile(id: string): Data<TeacherProfile> {
@@ -24,9 +26,13 @@ export function useFollowing(): PagedData<ProfileSummary> {
   return usePagedData(profileService.following, { query: {} });
 }
 
-/** Follows a teacher or a studio, or stops. `isFollowed` is the state that is wanted. */
-export function useFollow(): Change<{ id: string; isFollowed: boolean }> {
-  return useChange(({ id, isFollowed }) =>
-    (isFollowed ? profileService.follow : profileService.unfollow)({ params: { id } }),
-  );
+/** Follows a teacher or a studio, or stops. It takes the state that is wanted. */
+export function useFollow(id: string): Change<boolean> {
+  const client = useQueryClient();
+  return useChange((isOn: boolean) => (isOn ? profileService.follow : profileService.unfollow)({ params: { id } }), {
+    onSuccess(_, isOn) {
+      showFollowInFeed(client, id, isOn);
+      markFeedOutdated(client, 'following');
+    },
+  });
 }

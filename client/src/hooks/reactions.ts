@@ -2,10 +2,10 @@ import type { Video } from '@eightcount/contract/schemas/videos';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { showFailure } from '../core/toast';
 import { authorOf } from '../core/videoFacts';
+import { profileService } from '../services/profiles';
 import { videoService } from '../services/videos';
-import { patchFeed } from './feed';
-import { useFollow } from './profiles';
-import { keyOf } from './serverData';
+import { patchFeed, showFollowInFeed } from './feed';
+import { refreshData } from './serverData';
 
 /** Shows the wanted state at once, and falls back to the video's own if the server doesn't take it. */
 export interface Toggle {
@@ -42,21 +42,15 @@ export function useSave({ id, isSaved }: Video): Toggle {
   return useToggle(`save:${id}`, isSaved, async (isOn) => {
     await (isOn ? videoService.save : videoService.unsave)({ params: { id } });
     patchFeed(client, (each) => (each.id === id ? { ...each, isSaved: isOn } : each));
-    await client.invalidateQueries({ queryKey: keyOf(videoService.saved) });
+    await refreshData(client);
   });
 }
 
 export function useFollowAuthor(video: Video): Toggle {
   const client = useQueryClient();
-  const { isPending, variables, mutate } = useFollow();
   const { id } = authorOf(video);
-
-  function toggle(): void {
-    if (isPending) return;
-    const isFollowing = !video.isFollowing;
-    const patch = (each: Video): Video => (authorOf(each).id === id ? { ...each, isFollowing } : each);
-    mutate({ id, isFollowed: isFollowing }, { onSuccess: () => patchFeed(client, patch) });
-  }
-
-  return { isOn: isPending ? variables.isFollowed : video.isFollowing, toggle };
+  return useToggle(`follow:${id}`, video.isFollowing, async (isOn) => {
+    await (isOn ? profileService.follow : profileService.unfollow)({ params: { id } });
+    showFollowInFeed(client, id, isOn);
+  });
 }

@@ -13,7 +13,7 @@ export function useUpcomingTickets(): PagedData<Booking> {
 }
 
 export function usePastTickets(): PagedData<Booking> {
-  return usePagedData(bookingService.list, { query: { when: 'past' } });
+  return usePagedData(bookingService.list, { query: { when: 'past' } }, { keepOffline: true });
 }
 
 /** Loads every page of upcoming tickets unasked, so that each opens at a door with no signal. */
@@ -26,7 +26,8 @@ const isFresh = (reply: Data<unknown>): boolean => reply.isFetchedAfterMount && 
 /** One booking. Until the server has answered, and when it can't, it is the copy on the phone. */
 export function useTicket(id: string): Pick<Data<Booking>, 'data' | 'error' | 'refetch'> {
   const reply = useData(bookingService.get, { params: { id } });
-  const kept = useUpcomingTickets().data?.find((booking) => booking.id === id);
+  const lists = [useUpcomingTickets(), usePastTickets()];
+  const kept = lists.flatMap((list) => list.data ?? []).find((booking) => booking.id === id);
   return { data: isFresh(reply) ? reply.data : (kept ?? reply.data), error: reply.error, refetch: reply.refetch };
 }
 

@@ -90,7 +90,7 @@ async function sendDraft(files: Files, client: QueryClient, draft: Draft): Promi
   keepDraft(draft);
   try {
     if (!(await uploadWithRetries(files, draft))) return;
-    markFeedOutdated(client);
+    markFeedOutdated(client, 'all');
     // The draft goes only once the list shows the video in its place.
     await refreshData(client);
     dropDraft(draft.id);

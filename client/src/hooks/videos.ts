@@ -45,8 +45,13 @@ export function useVideoList(filter: Pick<VideosQuery, 'creatorId' | 'studioId' 
   return usePagedData(videoService.list, { query: filter });
 }
 
+/** Where the list can't be loaded, it is the videos on the phone. */
 export function useSavedVideos(): PagedData<Video> {
-  return usePagedData(videoService.saved, { query: {} });
+  const saved = usePagedData(videoService.saved, { query: {} });
+  const downloaded = useDownloads((state) => state.videos);
+  return saved.isLoadingError && downloaded.length > 0
+    ? ({ ...saved, data: downloaded } as unknown as PagedData<Video>)
+    : saved;
 }
 
 /** Reloads by itself for as long as one of them is processing. */

@@ -9,7 +9,7 @@ import { aDancerWithPack, creditsLeft } from '../builders/plans';
 import { runJobs, setServerTime } from '../builders/server';
 import { aSession, aStudio, aWeeklyClass } from '../builders/studios';
 import { closeApp, openApp, setAirplaneMode } from '../support/app';
-import { answerAlert, findControl, findText, tap } from '../support/hands';
+import { answerAlert, findText, tap } from '../support/hands';
 import { phone } from '../support/phone';
 
 const findCode = () => screen.findByLabelText('Check-in QR code');
@@ -155,14 +155,19 @@ describe('a ticket', () => {
     expect(await findText('You gave up this place.')).toBeOnTheScreen();
   });
 
-  test('that was cancelled is listed under Past', async () => {
+  test('that was cancelled opens under Past, even offline', async () => {
     const { dancer, ticket } = await aCardTicket();
     await cancelBooking(dancer, ticket);
     openApp({ as: dancer });
+    await tap('Tickets');
+    await waitFor(async () => expect(await AsyncStorage.getItem('server-data')).toContain(ticket.id));
+    await closeApp();
+    setAirplaneMode(true);
 
-    await tap('Tickets', 'Past');
+    openApp();
+    await tap('Tickets', 'Past', /House Foundations/);
 
-    expect(await findControl(/House Foundations/)).toHaveTextContent(/Cancelled/);
+    expect(await findText('You cancelled this booking.')).toBeOnTheScreen();
   });
 });
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../core/format';
-import { localStartOf } from '../../core/wallClock';
 import { Card } from '../layout/Card';
 import { Avatar } from '../pictures/Avatar';
 import { Text } from '../text/Text';
 import { SessionBadges } from './SessionBadges';
+import { SessionTime } from './SessionTime';
 
 interface Props {
   session: Session;
@@ -21,21 +21,16 @@ interface Props {
 }
 
 /** A session as every list shows it. */
-export function SessionCard({ session, onPress, showsDay = true, placeNote, footer }: Props): ReactNode {
+export function SessionCard({ session, onPress, showsDay, placeNote, footer }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { studio, teacher } = session;
-  const start = localStartOf(session);
-  const ownTime = format.ownTime(session);
 
   return (
     <Card onPress={onPress}>
       <View className="flex-row gap-3">
         <View className="flex-1 gap-0.5">
-          <Text variant="label" color="accent-text">
-            {showsDay ? format.dayAndTime(start) : format.time(start)} · {t('minutes', { count: session.durationMin })}
-          </Text>
-          {ownTime && <Text variant="detail">{ownTime}</Text>}
+          <SessionTime session={session} showsDay={showsDay} />
           <Text variant="strong" numberOfLines={2}>
             {session.title}
           </Text>

@@ -15,11 +15,15 @@ const TONES: Record<BookingStatus, BadgeTone> = {
 
 export function BookingBadges({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation(['bookings', 'common']);
-  const { status, isOffer, waitlistPlace, refund, session } = booking;
+  const { status, isOffer, waitlistPlace, cancellation, refund, session } = booking;
+  const label =
+    cancellation?.reason === 'by_studio'
+      ? t('status.cancelledByStudio')
+      : t(`status.${isOffer ? 'offer' : status}`, { place: waitlistPlace });
 
   return (
     <View className="shrink flex-row flex-wrap gap-1.5">
-      <Badge tone={TONES[status]} label={t(`status.${isOffer ? 'offer' : status}`, { place: waitlistPlace })} />
+      <Badge tone={TONES[status]} label={label} />
       {refund && <Badge tone={refund.status === 'paid' ? 'neutral' : 'caution'} label={t(`refund.${refund.status}`)} />}
       {session.isMoved && status === 'confirmed' && <Badge tone="moved" label={t('common:moved')} />}
     </View>

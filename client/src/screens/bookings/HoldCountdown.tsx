@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useNow } from '../../core/timers';
+import { playTime } from '../../core/videoFacts';
 
 function Countdown({ until, isOffer }: { until: string; isOffer: boolean }): ReactNode {
   const { t } = useTranslation('bookings');
@@ -24,7 +25,7 @@ function Countdown({ until, isOffer }: { until: string; isOffer: boolean }): Rea
         {text}
       </Text>
       <Text variant="heading" color="black" style={{ fontVariant: ['tabular-nums'] }}>
-        {`${Math.floor(secondsLeft / 60)}:${String(secondsLeft % 60).padStart(2, '0')}`}
+        {playTime(secondsLeft)}
       </Text>
     </View>
   );

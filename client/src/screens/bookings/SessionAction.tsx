@@ -11,12 +11,12 @@ import { nextStep } from './nextStep';
 import { OwnBookingNotice } from './OwnBookingNotice';
 
 /** The footer of a session's screen: book, join the waitlist, or go to the booking that the user has. */
-export function SessionAction({ session, videoId }: { session: Session; videoId?: string }): ReactNode {
+export function SessionAction({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation('bookings');
   const navigation = useNavigation();
   const own = useBookingOfSession(session.id);
   const step = nextStep(session, own, useNow(30_000));
-  const openCheckout = (): void => navigation.navigate('Checkout', { sessionId: session.id, videoId });
+  const openCheckout = (): void => navigation.navigate('Checkout', { sessionId: session.id });
 
   if (own && step === 'show_booking') {
     const showTicket = (): void => navigation.navigate('Ticket', { bookingId: own.id }, { pop: true });

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
+import { SessionTime } from '../../components/sessions/SessionTime';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
-import { useFormat } from '../../core/format';
-import { localStartOf } from '../../core/wallClock';
 import { useMe } from '../../hooks/users';
 import { useTheme } from '../../providers/theme';
 import { BookingBadges } from './BookingBadges';
@@ -98,10 +97,7 @@ function Stub({ booking }: { booking: Booking }): ReactNode {
 
 /** Drawn like a paper ticket: the session above the tear, and below it the code or whatever stands in its place. */
 export function TicketCard({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
   const { session } = booking;
-  const ownTime = format.ownTime(session);
 
   return (
     <View className="overflow-hidden rounded-3xl bg-card">
@@ -110,10 +106,7 @@ export function TicketCard({ booking }: { booking: Booking }): ReactNode {
         <Text variant="heading" className="pt-1">
           {session.title}
         </Text>
-        <Text variant="strong" color="accent-text">
-          {format.dayAndTime(localStartOf(session))} · {t('minutes', { count: session.durationMin })}
-        </Text>
-        {ownTime ? <Text variant="detail">{ownTime}</Text> : null}
+        <SessionTime session={session} variant="strong" />
         <Text variant="detail">
           {[session.studio.name, session.roomName, session.teacher?.displayName].filter(Boolean).join(' · ')}
         </Text>

@@ -12,6 +12,7 @@ import { Icon } from '../../components/text/Icon';
 import { useFormat } from '../../core/format';
 import { useNow } from '../../core/timers';
 import { dateOf, localStartOf, wallClock } from '../../core/wallClock';
+import type { PagedData } from '../../hooks/serverData';
 import { usePastTickets, useUpcomingTickets } from '../../hooks/tickets';
 import { BookingBadges } from './BookingBadges';
 import { HoldCountdown } from './HoldCountdown';
@@ -69,13 +70,13 @@ function Upcoming(): ReactNode {
   );
 }
 
-function Past(): ReactNode {
+function Past({ tickets }: { tickets: PagedData<Booking> }): ReactNode {
   const { t } = useTranslation('bookings');
   const format = useFormat();
 
   return (
     <PagedList
-      from={usePastTickets()}
+      from={tickets}
       groupOf={({ session }) => format.dateAs(localStartOf(session), { month: 'long', year: 'numeric' })}
       renderItem={(booking) => <BookingCard booking={booking} showsDay />}
       empty={{ icon: 'history', text: t('list.noPast') }}
@@ -86,6 +87,8 @@ function Past(): ReactNode {
 export function TicketsScreen(): ReactNode {
   const { t } = useTranslation('bookings');
   const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
+  // Loaded before it is asked for, so that it is there offline too.
+  const past = usePastTickets();
 
   return (
     <Screen isTab title={t('list.title')} scrolls={false}>
@@ -99,7 +102,7 @@ export function TicketsScreen(): ReactNode {
           ]}
         />
       </View>
-      {when === 'upcoming' ? <Upcoming /> : <Past />}
+      {when === 'upcoming' ? <Upcoming /> : <Past tickets={past} />}
     </Screen>
   );
 }

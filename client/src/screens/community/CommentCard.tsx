@@ -12,7 +12,7 @@ import { Text } from '../../components/text/Text';
 import { useFormat } from '../../core/format';
 import { dateOf, today, wallClock } from '../../core/wallClock';
 import { timecode } from '../training/timecode';
-import { useOpenMoment } from './useOpenMoment';
+import { useOpenPlayer } from '../training/useOpenPlayer';
 
 interface Props {
   comment: Comment;
@@ -43,7 +43,7 @@ function ReplyButton({ comment, onPress }: { comment: Comment; onPress(): void }
 export function CommentCard({ comment, onMenu, onReply }: Props): ReactNode {
   const { t } = useTranslation('community');
   const format = useFormat();
-  const openMoment = useOpenMoment();
+  const openPlayer = useOpenPlayer();
   const { author, videoId, atSec } = comment;
   const written = wallClock(comment.createdAt);
 
@@ -74,7 +74,7 @@ export function CommentCard({ comment, onMenu, onReply }: Props): ReactNode {
             role="button"
             icon="play"
             label={t('comments.moment', { time: timecode(atSec) })}
-            onPress={() => openMoment({ videoId, atSec })}
+            onPress={() => openPlayer({ videoId, atSec })}
           />
         )}
         {onReply && <ReplyButton comment={comment} onPress={() => onReply(comment)} />}

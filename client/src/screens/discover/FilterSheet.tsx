@@ -40,7 +40,7 @@ function LevelFilter({ value }: { value: Level[] }): ReactNode {
 
 /** Each choice applies at once, so closing the sheet loses none. */
 export function FilterSheet({ area: { lat, lng, radiusKm }, onClose }: { area: Area; onClose(): void }): ReactNode {
-  const { t } = useTranslation('discover');
+  const { t } = useTranslation(['discover', 'common']);
   const distance = useDistance();
   const filters = useFilters();
   const nearestStudio = useNearbyStudios({ lat, lng, radiusKm: WIDEST_RADIUS_KM, limit: 1 }).data?.items[0];
@@ -66,7 +66,7 @@ export function FilterSheet({ area: { lat, lng, radiusKm }, onClose }: { area: A
         onChange={(value) => useDiscoverChoices.setState({ radiusKm: value })}
       />
       <StylesField
-        label={t('filters.styles')}
+        label={t('common:styles')}
         value={filters.styleIds}
         onChange={(styleIds) => changeFilters({ styleIds })}
       />

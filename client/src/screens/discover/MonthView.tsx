@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { FailureNotice } from '../../components/feedback/Notice';
 import { PagedList } from '../../components/layout/PagedList';
 import { useFormat } from '../../core/format';
+import { useOnReturn } from '../../core/onReturn';
 import { useMonthCounts, useNearbySessions } from '../../hooks/discover';
 import { MonthGrid } from './MonthGrid';
 import { SessionLink, useDayHeading } from './SessionLink';
-import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 export interface CalendarViewProps {
   city: CityInput;
@@ -30,7 +30,7 @@ export function MonthView({ city, day, onDayChange }: CalendarViewProps): ReactN
     void month.refetch();
     return sessions.refetch();
   };
-  useRefreshOnReturn(refetch);
+  useOnReturn(refetch);
 
   const header = (
     <>

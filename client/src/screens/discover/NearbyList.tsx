@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { PagedList } from '../../components/layout/PagedList';
+import { useOnReturn } from '../../core/onReturn';
 import type { Area } from '../../core/sessionFilters';
 import { useNearbySessions, useNearbyStudios } from '../../hooks/discover';
 import { SessionLink, useDayHeading } from './SessionLink';
 import { StudioCarousel } from './StudioCarousel';
 import { useDistance } from './useDistance';
 import { useNothingNearby } from './useNothingNearby';
-import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 const CAROUSEL_STUDIOS = 10;
 
@@ -21,7 +21,7 @@ export function NearbyList({ area }: { area: Area }): ReactNode {
     void studios.refetch();
     return sessions.refetch();
   };
-  useRefreshOnReturn(refetch);
+  useOnReturn(refetch);
 
   return (
     <PagedList

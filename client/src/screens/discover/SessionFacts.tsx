@@ -22,7 +22,7 @@ function RowIcon({ name }: { name: IconName }): ReactNode {
 }
 
 export function SessionFacts({ session }: { session: Session }): ReactNode {
-  const { t } = useTranslation(['discover', 'common']);
+  const { t } = useTranslation(['discover', 'bookings', 'profiles', 'common']);
   const format = useFormat();
   const dayHeading = useDayHeading();
   const addToCalendar = useAddToCalendar();
@@ -40,14 +40,14 @@ export function SessionFacts({ session }: { session: Session }): ReactNode {
       {teacher && (
         <ProfileRow
           profile={{ kind: 'teacher', id: teacher.id, name: teacher.displayName, pictureUrl: teacher.avatarUrl }}
-          detail={t('session.teacher')}
+          detail={t('profiles:teacher')}
         />
       )}
-      <ProfileRow profile={{ ...studio, kind: 'studio' }} detail={session.roomName ?? t('session.studio')} />
+      <ProfileRow profile={{ ...studio, kind: 'studio' }} detail={session.roomName ?? t('profiles:studio')} />
       {session.status === 'scheduled' && (
         <LinkRow
           leading={<RowIcon name="calendar-plus" />}
-          label={t('session.addToCalendar')}
+          label={t('bookings:calendar.add')}
           onPress={() => addToCalendar(session)}
         />
       )}

@@ -7,17 +7,17 @@ import { View } from 'react-native';
 import { WeekGrid } from '../../components/calendar/WeekGrid';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
+import { useOnReturn } from '../../core/onReturn';
 import { localStartOf, today } from '../../core/wallClock';
 import { useWeekEntries } from '../../hooks/discover';
 import type { CalendarViewProps } from './MonthView';
-import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 export function WeekView({ city, day, onDayChange }: CalendarViewProps): ReactNode {
   const { t } = useTranslation('discover');
   const { navigate } = useNavigation();
   const week = useWeekEntries(city, mondayOf(day));
   const entries = week.data?.items ?? [];
-  useRefreshOnReturn(week.refetch);
+  useOnReturn(week.refetch);
 
   function openCrowd(crowd: CalendarEntry[]): void {
     const starts = crowd.map(localStartOf);

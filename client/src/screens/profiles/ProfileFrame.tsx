@@ -47,14 +47,14 @@ function NextSessions({ profile: { kind, id, name } }: { profile: Profile }): Re
 
 function FollowButton({ profile: { id, isFollowed } }: { profile: Profile }): ReactNode {
   const { t } = useTranslation('profiles');
-  const follow = useFollow();
+  const follow = useFollow(id);
 
   return (
     <Button
       kind={isFollowed ? 'outline' : 'main'}
       label={t(isFollowed ? 'unfollow' : 'follow')}
       isBusy={follow.isPending}
-      onPress={() => follow.mutate({ id, isFollowed: !isFollowed })}
+      onPress={() => follow.mutate(!isFollowed)}
     />
   );
 }

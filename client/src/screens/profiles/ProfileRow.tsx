@@ -1,14 +1,14 @@
 import type { ProfileSummary } from '@eightcount/contract/schemas/profiles';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MenuGroup } from '../../components/menus/MenuGroup';
 import { LinkRow } from '../../components/menus/rows';
 import { Avatar } from '../../components/pictures/Avatar';
+import { useOpenProfile } from './useOpenProfile';
 
 export type ProfileName = Omit<ProfileSummary, 'address'>;
 
 export function ProfileRow({ profile, detail }: { profile: ProfileName; detail: string | null }): ReactNode {
-  const { navigate } = useNavigation();
+  const openProfile = useOpenProfile();
   const { id, kind, name, pictureUrl } = profile;
 
   return (
@@ -16,9 +16,7 @@ export function ProfileRow({ profile, detail }: { profile: ProfileName; detail: 
       leading={<Avatar name={name} url={pictureUrl} />}
       label={name}
       detail={detail}
-      onPress={() =>
-        kind === 'teacher' ? navigate('TeacherProfile', { teacherId: id }) : navigate('StudioProfile', { studioId: id })
-      }
+      onPress={() => openProfile(kind, id)}
     />
   );
 }

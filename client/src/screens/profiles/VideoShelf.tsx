@@ -8,6 +8,7 @@ import { Section } from '../../components/layout/Section';
 import { VideoTile } from '../../components/video/VideoTile';
 import { useVideoList } from '../../hooks/videos';
 import type { RootParams } from '../../routes/params';
+import { useOpenPlayer } from '../training/useOpenPlayer';
 
 const SHOWN_VIDEOS = 8;
 const VIDEOS_A_PAGE = 2;
@@ -17,6 +18,7 @@ const TILE_RATIO = 3 / 4;
 export function VideoShelf({ filter }: { filter: RootParams['AllVideos'] }): ReactNode {
   const { t } = useTranslation('profiles');
   const { navigate } = useNavigation();
+  const openPlayer = useOpenPlayer();
   const { data: videos = [], error } = useVideoList(filter);
   if (videos.length === 0 && !error) return null;
 
@@ -30,9 +32,7 @@ export function VideoShelf({ filter }: { filter: RootParams['AllVideos'] }): Rea
           items={videos.slice(0, SHOWN_VIDEOS)}
           perPage={VIDEOS_A_PAGE}
           heightOf={(width) => width / TILE_RATIO}
-          renderItem={(video) => (
-            <VideoTile video={video} onPress={() => navigate('Training', { videoId: video.id })} />
-          )}
+          renderItem={(video) => <VideoTile video={video} onPress={() => openPlayer({ videoId: video.id })} />}
         />
       )}
       {videos.length > VIDEOS_A_PAGE && (

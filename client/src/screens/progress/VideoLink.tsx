@@ -1,16 +1,16 @@
 import type { VideoGlimpse } from '@eightcount/contract/schemas/progress';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Picture } from '../../components/pictures/Picture';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
+import { useOpenPlayer } from '../training/useOpenPlayer';
 
 /** A row that opens a video in the Training Player. */
 export function VideoLink({ video, detail }: { video: VideoGlimpse; detail: string }): ReactNode {
   const { t } = useTranslation('progress');
-  const { navigate } = useNavigation();
+  const openPlayer = useOpenPlayer();
   const caption = video.caption || t('untitledVideo');
 
   return (
@@ -18,7 +18,7 @@ export function VideoLink({ video, detail }: { video: VideoGlimpse; detail: stri
       role="button"
       aria-label={caption}
       accessibilityHint={detail}
-      onPress={() => navigate('Training', { videoId: video.id })}
+      onPress={() => openPlayer({ videoId: video.id })}
       className="flex-row items-center gap-3 active:opacity-60"
     >
       <View className="h-16 w-12 overflow-hidden rounded-lg bg-black">

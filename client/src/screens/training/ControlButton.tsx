@@ -18,7 +18,7 @@ export function ControlButton({ icon, label, isOn, onPress }: Props): ReactNode 
       aria-label={label}
       aria-checked={isOn}
       onPress={() => onPress()}
-      className="min-h-12 w-14 items-center justify-center active:opacity-50"
+      className="min-h-12 w-16 grow items-center justify-center active:opacity-50"
     >
       <View className={`h-8 w-12 items-center justify-center rounded-full ${isOn ? 'bg-caution' : 'bg-black'}`}>
         <Icon name={icon} color={isOn ? 'black' : 'ink'} />

@@ -13,6 +13,9 @@ import { Transport } from './Transport';
 import { useDrill, useDrillState } from './useDrill';
 import type { Tools } from './useTools';
 
+// Four speeds of 48 pt between two buttons just fit the narrowest phone.
+const MIDDLE = 'w-48 grow-[3]';
+
 export function Controls({ video, tools }: { video: Video; tools: Tools }): ReactNode {
   const { t } = useTranslation('training');
   const drill = useDrill();
@@ -26,17 +29,19 @@ export function Controls({ video, tools }: { video: Video; tools: Tools }): Reac
   }
 
   return (
-    <View className="gap-2 pb-2">
+    <View className="gap-2 pb-1">
       {loop && <LoopRow loop={loop} />}
       {tools.shownCounts && <EightsRow counts={tools.shownCounts} />}
-      <View className="flex-row items-center px-1">
+      <View className="flex-row items-center">
         <ControlButton
           icon="flip-horizontal"
           label={t('mirror')}
           isOn={isMirrored}
           onPress={() => drill.toggleMirror()}
         />
-        <Transport />
+        <View className={MIDDLE}>
+          <Transport />
+        </View>
         <ControlButton
           icon="repeat"
           label={t('loop')}
@@ -44,16 +49,14 @@ export function Controls({ video, tools }: { video: Video; tools: Tools }): Reac
           onPress={() => (loop ? drill.setLoop(null) : drill.placeMarkerHere('startSec'))}
         />
       </View>
-      <View className="flex-row items-center gap-1 px-1">
+      <View className="flex-row items-center">
         <ControlButton icon="bookmark-multiple-outline" label={t('sections.open')} onPress={openSections} />
-        <SpeedPicker />
+        <View className={MIDDLE}>
+          <SpeedPicker />
+        </View>
         <ControlButton icon="tune-variant" label={t('tools')} onPress={() => setSheet('tools')} />
       </View>
-      {video.offer && (
-        <View className="px-2">
-          <BookVideoButton video={video} />
-        </View>
-      )}
+      <BookVideoButton video={video} />
       {sheet === 'sections' && (
         <SectionsSheet video={video} breakdowns={tools.breakdowns} onClose={() => setSheet(null)} />
       )}

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { showToast } from '../../core/toast';
-import { useMarkPractised } from '../../hooks/practice';
+import { markPractised } from '../../hooks/practice';
 import { useIsOnline } from '../../stores/connection';
 import { timecode } from './timecode';
 import { useDrill, useDrillState } from './useDrill';
@@ -13,7 +13,6 @@ export function MarkPractisedButton({ videoId }: { videoId: string }): ReactNode
   const { t } = useTranslation('training');
   const drill = useDrill();
   const isOnline = useIsOnline();
-  const markPractised = useMarkPractised();
   const seconds = useDrillState((state) => Math.round(state.playedSec));
   const time = timecode(seconds);
 

@@ -21,7 +21,7 @@ function Clock(): ReactNode {
 }
 
 export function PlayerHeader({ video }: { video: Video }): ReactNode {
-  const { t } = useTranslation(['training', 'common']);
+  const { t } = useTranslation(['community', 'common']);
   const navigation = useNavigation();
   const drill = useDrill();
 
@@ -36,7 +36,7 @@ export function PlayerHeader({ video }: { video: Video }): ReactNode {
       </View>
       <IconButton
         icon="comment-outline"
-        label={t('comments')}
+        label={t('comments.title')}
         size={23}
         onPress={() => navigation.navigate('Comments', { videoId: video.id, atSec: drill.state.positionSec })}
       />

@@ -11,7 +11,7 @@ export function SpeedPicker(): ReactNode {
   const chosen = useDrillState((state) => state.speed);
 
   return (
-    <View role="radiogroup" aria-label={t('speeds')} className="flex-1 flex-row rounded-xl bg-card">
+    <View role="radiogroup" aria-label={t('speeds')} className="flex-row rounded-xl bg-card">
       {SPEEDS.map((speed) => (
         <Pressable
           key={speed}

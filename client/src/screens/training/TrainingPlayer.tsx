@@ -8,6 +8,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { useBackButton } from '../../core/backButton';
 import type { PlayableVideo } from '../../hooks/videos';
+import { VideoMenu } from '../videos/VideoMenu';
 import { Controls } from './Controls';
 import { CountsEditor } from './CountsEditor';
 import { PlayerHeader } from './PlayerHeader';
@@ -33,7 +34,7 @@ function AwakeWhilePlaying(): ReactNode {
 }
 
 export function TrainingPlayer({ video, opening }: Props): ReactNode {
-  const { t } = useTranslation('training');
+  const { t } = useTranslation(['training', 'videos']);
   const insets = useSafeAreaInsets();
   // A renewed link or a finished download must not restart the video.
   const [firstUri] = useState(video.uri);
@@ -41,6 +42,7 @@ export function TrainingPlayer({ video, opening }: Props): ReactNode {
   const drill = useNewDrill(player, video.durationSec ?? 0);
   const tools = useTools(video);
   const [isFullScreen, setIsFullScreen] = useState(false);
+  const [showsMenu, setShowsMenu] = useState(false);
   useBackButton(isFullScreen ? () => setIsFullScreen(false) : null);
 
   useEffect(() => {
@@ -59,6 +61,9 @@ export function TrainingPlayer({ video, opening }: Props): ReactNode {
         <OfflineBanner />
         <View className="min-h-40 flex-1">
           <Stage video={video} player={player} tools={tools} />
+          <View className="absolute left-2 top-1 rounded-full bg-scrim">
+            <IconButton icon="dots-horizontal" label={t('videos:menu.open')} onPress={() => setShowsMenu(true)} />
+          </View>
           <View className="absolute bottom-1 right-2 rounded-full bg-scrim">
             <IconButton
               icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
@@ -79,6 +84,7 @@ export function TrainingPlayer({ video, opening }: Props): ReactNode {
             </ScrollView>
           </>
         )}
+        {showsMenu && <VideoMenu video={video} onClose={() => setShowsMenu(false)} />}
       </View>
     </DrillContext>
   );

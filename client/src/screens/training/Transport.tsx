@@ -30,7 +30,7 @@ export function Transport(): ReactNode {
   const isPlaying = useDrillState((state) => state.isPlaying);
 
   return (
-    <View className="grow flex-row items-center justify-center gap-2.5">
+    <View className="flex-row items-center justify-center gap-2">
       <StepButton direction={-1} />
       <Pressable
         role="button"

@@ -6,14 +6,17 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../core/format';
+import { useNow } from '../../core/timers';
 import { localStartOf } from '../../core/wallClock';
 
-/** One tap to the checkout of the class that a video offers. Without an offer it draws nothing. */
+/** One tap to the checkout of the class that a video offers. Without an open offer it takes no room. */
 export function BookVideoButton({ video }: { video: Pick<Video, 'id' | 'offer'> }): ReactNode {
   const { t } = useTranslation(['videos', 'common']);
   const { navigate } = useNavigation();
   const format = useFormat();
-  if (!video.offer) return null;
+  const now = useNow(60_000);
+  // A saved video, or a feed that was left open, outlasts its class.
+  if (!video.offer || new Date(video.offer.session.startsAt) <= now) return null;
 
   const { kind, session } = video.offer;
   const price = format.price(session.priceCents, session.currency);
@@ -27,7 +30,7 @@ export function BookVideoButton({ video }: { video: Pick<Video, 'id' | 'offer'> 
       aria-label={t(`offer.${kind}`)}
       accessibilityHint={[session.title, facts, price].join(', ')}
       onPress={() => navigate('Checkout', { sessionId: session.id, videoId: video.id })}
-      className="min-h-14 flex-row items-center gap-1 rounded-xl bg-accent py-1.5 pl-4 pr-2 active:bg-accent-pressed"
+      className="mx-4 mb-3 min-h-14 flex-row items-center gap-1 rounded-xl bg-accent py-1.5 pl-4 pr-2 active:bg-accent-pressed"
     >
       <View className="flex-1">
         <View className="flex-row justify-between gap-2">

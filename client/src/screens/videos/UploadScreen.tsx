@@ -9,19 +9,19 @@ import type { ScreenProps } from '../../routes/params';
 import { UploadSteps } from './upload/UploadSteps';
 
 export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): ReactNode {
-  const { t } = useTranslation('videos', { keyPrefix: 'upload' });
+  const { t } = useTranslation(['videos', 'users']);
   const me = useMe();
   const asTeacher = me.roles.includes('teacher') ? [{ value: null, label: me.displayName }] : [];
-  const openMe = { label: t('openMe'), onPress: () => navigation.popTo('Tabs', { screen: 'Me' }) };
+  const openStudio = { label: t('users:me.openStudio'), onPress: () => navigation.replace('NewStudio') };
 
   return (
-    <LoadedScreen title={t('title')} from={useOwnedStudios()}>
+    <LoadedScreen title={t('upload.title')} from={useOwnedStudios()}>
       {({ items }) => {
         const authors = [...asTeacher, ...items.map(({ id, name }) => ({ value: id, label: name }))];
         if (authors.length > 0) return <UploadSteps authors={authors} start={route.params} />;
         return (
-          <Screen title={t('title')}>
-            <EmptyState icon="movie-open-outline" text={t('noStudio')} action={openMe} />
+          <Screen title={t('upload.title')}>
+            <EmptyState icon="movie-open-outline" text={t('upload.noStudio')} action={openStudio} />
           </Screen>
         );
       }}

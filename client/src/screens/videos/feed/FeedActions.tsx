@@ -9,7 +9,7 @@ import { useShareLink } from '../../../core/share';
 import { useVideoTitle } from '../../../core/videoFacts';
 import { useLike, useSave } from '../../../hooks/reactions';
 import type { ColorToken } from '../../../theme/colors';
-import { MoreSheet } from './MoreSheet';
+import { VideoMenu } from '../VideoMenu';
 
 interface ActionProps {
   icon: IconName;
@@ -44,7 +44,7 @@ function Action({ icon, label, onPress, text, color = 'white', isOn }: ActionPro
 
 /** The column of buttons at the right edge. Its dark ground keeps them readable over a bright studio. */
 export const FeedActions = memo(function FeedActions({ video }: { video: Video }): ReactNode {
-  const { t } = useTranslation('videos', { keyPrefix: 'feed' });
+  const { t } = useTranslation(['videos', 'community', 'common']);
   const { navigate } = useNavigation();
   const like = useLike(video);
   const save = useSave(video);
@@ -52,44 +52,44 @@ export const FeedActions = memo(function FeedActions({ video }: { video: Video }
   const title = useVideoTitle(video);
   const [showsMore, setShowsMore] = useState(false);
   const short = (count: number): string =>
-    count < 10_000 ? String(count) : t('thousands', { amount: Math.floor(count / 1000) });
+    count < 10_000 ? String(count) : t('feed.thousands', { amount: Math.floor(count / 1000) });
 
   return (
     <View className="w-[52px] rounded-full bg-scrim py-2">
       <Action
         icon="motion-play-outline"
-        label={t('train')}
-        text={t('train')}
+        label={t('feed.train')}
+        text={t('feed.train')}
         onPress={() => navigate('Training', { videoId: video.id })}
       />
       <Action
         icon={like.isOn ? 'heart' : 'heart-outline'}
         color={like.isOn ? 'accent' : 'white'}
-        label={t('like')}
+        label={t('feed.like')}
         text={short(like.count)}
         isOn={like.isOn}
         onPress={like.toggle}
       />
       <Action
         icon="comment-outline"
-        label={t('comments')}
+        label={t('community:comments.title')}
         text={short(video.commentCount)}
         onPress={() => navigate('Comments', { videoId: video.id })}
       />
       <Action
         icon={save.isOn ? 'bookmark' : 'bookmark-outline'}
         color={save.isOn ? 'caution' : 'white'}
-        label={t('save')}
+        label={t('common:save')}
         isOn={save.isOn}
         onPress={save.toggle}
       />
       <Action
-        icon="share-outline"
-        label={t('share')}
+        icon="share-variant-outline"
+        label={t('common:share')}
         onPress={() => share({ screen: 'Training', id: video.id, title })}
       />
-      <Action icon="dots-horizontal" label={t('more')} onPress={() => setShowsMore(true)} />
-      {showsMore && <MoreSheet video={video} onClose={() => setShowsMore(false)} />}
+      <Action icon="dots-horizontal" label={t('menu.open')} onPress={() => setShowsMore(true)} />
+      {showsMore && <VideoMenu video={video} onClose={() => setShowsMore(false)} />}
     </View>
   );
 });

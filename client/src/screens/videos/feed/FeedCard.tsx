@@ -56,11 +56,7 @@ export const FeedCard = memo(function FeedCard({ video, height, isCurrent, mayPl
           <FeedDetails video={video} />
           <FeedActions video={video} />
         </View>
-        {video.offer && (
-          <View className="px-4 pb-3">
-            <BookVideoButton video={video} />
-          </View>
-        )}
+        <BookVideoButton video={video} />
       </View>
     </View>
   );

@@ -1,5 +1,4 @@
 import type { Video } from '@eightcount/contract/schemas/videos';
-import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -9,6 +8,7 @@ import { useFormat } from '../../../core/format';
 import { authorOf } from '../../../core/videoFacts';
 import { useFollowAuthor } from '../../../hooks/reactions';
 import { useMe } from '../../../hooks/users';
+import { useOpenProfile } from '../../profiles/useOpenProfile';
 
 const MAX_TAGS = 4;
 
@@ -34,16 +34,14 @@ function FollowPill({ video }: { video: Video }): ReactNode {
 
 function Author({ video }: { video: Video }): ReactNode {
   const { t } = useTranslation('videos');
-  const { navigate } = useNavigation();
+  const openProfile = useOpenProfile();
   const { id, name, pictureUrl } = authorOf(video);
 
   return (
     <Pressable
       role="link"
       aria-label={t('feed.profileOf', { name })}
-      onPress={() =>
-        video.studio ? navigate('StudioProfile', { studioId: id }) : navigate('TeacherProfile', { teacherId: id })
-      }
+      onPress={() => openProfile(video.studio ? 'studio' : 'teacher', id)}
       className="min-h-12 shrink flex-row items-center gap-2 active:opacity-60"
     >
       <Avatar name={name} url={pictureUrl} size={36} />

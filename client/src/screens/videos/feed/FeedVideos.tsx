@@ -1,10 +1,11 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '../../../components/buttons/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Loaded } from '../../../components/feedback/Loaded';
-import { useIsInSight } from '../../../core/inSight';
+import { useOnReturn } from '../../../core/onReturn';
 import { showFailure } from '../../../core/toast';
 import type { Feed } from '../../../hooks/feed';
 import type { TabParams } from '../../../routes/params';
@@ -14,17 +15,6 @@ import { useHiddenIds } from '../../../stores/hidden';
 import { FeedPager } from './FeedPager';
 
 const VIDEOS_AHEAD = 3;
-
-function useOnReturn(action: () => void): void {
-  const isInSight = useIsInSight();
-  const wasInSight = useRef(isInSight);
-  const onReturn = useEffectEvent(action);
-
-  useEffect(() => {
-    if (isInSight && !wasInSight.current) onReturn();
-    wasInSight.current = isInSight;
-  }, [isInSight]);
-}
 
 function useOnOwnTabPress(action: () => void): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams>>();
@@ -41,7 +31,7 @@ function DownloadedVideos(): ReactNode {
   return <FeedPager videos={videos} index={index} onIndexChange={setIndex} />;
 }
 
-export function FeedVideos({ feed, onPickStyles }: { feed: Feed; onPickStyles(): void }): ReactNode {
+export function FeedVideos({ feed, emptyAction }: { feed: Feed; emptyAction: ButtonProps }): ReactNode {
   const { t } = useTranslation('videos');
   const isOnline = useIsOnline();
   const hiddenIds = useHiddenIds();
@@ -69,13 +59,7 @@ export function FeedVideos({ feed, onPickStyles }: { feed: Feed; onPickStyles():
   }
   return (
     <Loaded from={feed.pages}>
-      {() => (
-        <EmptyState
-          icon="movie-open-outline"
-          text={t('feed.empty')}
-          action={{ label: t('feed.pickStyles'), onPress: onPickStyles }}
-        />
-      )}
+      {() => <EmptyState icon="movie-open-outline" text={t('feed.empty')} action={emptyAction} />}
     </Loaded>
   );
 }

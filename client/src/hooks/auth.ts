@@ -2,7 +2,9 @@ import type { CodeAttempt, SignIn } from '@eightcount/contract/schemas/auth';
 import type { Language } from '@eightcount/contract/schemas/users';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { usePorts } from '../providers/ports';
 import { authService } from '../services/auth';
+import { signOut } from '../services/signOut';
 import { userService } from '../services/users';
 import { useAuthStore } from '../stores/auth';
 import { keyOf, useChange, type Change } from './serverData';
@@ -30,7 +32,8 @@ export function useVerifyCode(): Change<CodeAttempt, SignIn> {
 
 /** The phone forgets the account even when the server can't be told. */
 export function useSignOut(): Change {
-  return useChange(() => authService.signOut().then(forgetSignIn, forgetSignIn));
+  const { secureStore } = usePorts();
+  return useChange(() => signOut(secureStore));
 }
 
 export function useSignOutEverywhere(): Change {

@@ -1,12 +1,14 @@
 import type { Page } from '@eightcount/contract/schemas/common';
 import type { Video } from '@eightcount/contract/schemas/videos';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { fittingUnderCap, MAX_DOWNLOADS } from '../core/downloadLimits';
 import { usePorts } from '../providers/ports';
 import { createDownloader, findDownload, removeFilesOfDroppedVideos } from '../services/downloads';
+import { trainingService } from '../services/training';
 import { videoService } from '../services/videos';
 import { useDownloadSetting } from '../stores/downloads';
-import { useData, type Data } from './serverData';
+import { keepOffline, useData, type Data } from './serverData';
 
 export function useLatestSavedVideos(): Data<Page<Video>> {
   return useData(videoService.saved, { query: { limit: MAX_DOWNLOADS } });
@@ -15,7 +17,11 @@ export function useLatestSavedVideos(): Data<Page<Video>> {
 /** Keeps the files on the phone in step with the saved list. */
 export function useSavedDownloads(): void {
   const { files } = usePorts();
-  const downloader = useMemo(() => createDownloader(files), [files]);
+  const client = useQueryClient();
+  const downloader = useMemo(
+    () => createDownloader(files, (id) => keepOffline(client, trainingService.breakdowns, { params: { id } })),
+    [files, client],
+  );
   const isOn = useDownloadSetting((state) => state.isOn);
   const { data, dataUpdatedAt } = useLatestSavedVideos();
 

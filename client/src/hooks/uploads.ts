@@ -42,6 +42,12 @@ export function useFrame(uri: string, seconds: number): string | null {
   return data ?? null;
 }
 
+/** A picked video is a copy in the phone's cache, which the system clears when it needs room. */
+export function useHasFile(draft: Draft | undefined): boolean {
+  const { files } = usePorts();
+  return draft !== undefined && files.exists(draft.file.uri);
+}
+
 function fieldsOf({ id, trim, studioId, details }: Draft): Record<string, string> {
   return {
     uploadId: id,
@@ -89,6 +95,7 @@ async function uploadWithRetries(files: Files, draft: Draft): Promise<boolean> {
 async function sendDraft(files: Files, client: QueryClient, draft: Draft): Promise<void> {
   keepDraft(draft);
   try {
+    if (!files.exists(draft.file.uri)) throw new Failure('file_gone');
     if (!(await uploadWithRetries(files, draft))) return;
     markFeedOutdated(client, 'all');
     // The draft goes only once the list shows the video in its place.

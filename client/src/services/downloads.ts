@@ -25,9 +25,17 @@ export function removeFilesOfDroppedVideos(files: Files): () => void {
   });
 }
 
-async function download(files: Files, { id, playbackUrl, thumbnailUrl }: Video): Promise<boolean> {
+/** Stores a video's sections and counts, without which it would be only half there offline. */
+type KeepBreakdowns = (videoId: string) => Promise<unknown>;
+
+async function download(
+  files: Files,
+  keepBreakdowns: KeepBreakdowns,
+  { id, playbackUrl, thumbnailUrl }: Video,
+): Promise<boolean> {
   if (!playbackUrl || !thumbnailUrl) return false;
   try {
+    await keepBreakdowns(id);
     await files.download(thumbnailUrl, posterName(id));
     await files.download(playbackUrl, videoName(id));
     return true;
@@ -38,7 +46,10 @@ async function download(files: Files, { id, playbackUrl, thumbnailUrl }: Video):
 }
 
 /** Makes the phone hold exactly the videos that it was last given, downloading one at a time. */
-export function createDownloader(files: Files): { keepOnly(videos: Video[]): void; stop(): void } {
+export function createDownloader(
+  files: Files,
+  keepBreakdowns: KeepBreakdowns,
+): { keepOnly(videos: Video[]): void; stop(): void } {
   let wanted: Video[] = [];
   let queue = Promise.resolve();
 
@@ -52,7 +63,7 @@ export function createDownloader(files: Files): { keepOnly(videos: Video[]): voi
       if (videos !== wanted) return;
       if (findDownload(files, video.id)) continue;
 
-      const isComplete = await download(files, video);
+      const isComplete = await download(files, keepBreakdowns, video);
       if (isComplete && wanted.some(({ id }) => id === video.id)) list(video.id);
       else removeFiles(files, video.id);
     }

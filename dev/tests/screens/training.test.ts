@@ -8,7 +8,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { aPerson } from '../builders/people';
 import { aSection, breakdownsSeenBy, setCounts } from '../builders/training';
 import { aCreator } from '../builders/videos';
-import { closeApp, setAirplaneMode, setAppState } from '../support/app';
+import { closeApp, openApp, setAirplaneMode, setAppState } from '../support/app';
 import { answerAlert, findControl, findText, tap, type, waitUntilGone } from '../support/hands';
 import { phone } from '../support/phone';
 import { aVideoToTrain, openPlayer, watch } from '../support/player';
@@ -171,9 +171,23 @@ test('a section can be renamed, and then deleted by its new name', async () => {
   expect(await findText(/No sections yet/)).toBeOnTheScreen();
 });
 
-test('a saved video trains offline, and the minutes really played are sent later', async () => {
+test('a video that was saved, but never opened, has its sections offline', async () => {
+  await aSection(dancer, video, { label: 'Chorus' });
   await dancer.call(videoRoutes.save, { params: { id: video.id } });
+  openApp({ as: dancer });
+  await waitFor(() => expect(phone.downloads.size).toBe(2));
+  await closeApp();
+  setAirplaneMode(true);
+
   await open();
+  await tap('Sections');
+
+  expect(await findControl('Chorus')).toBeOnTheScreen();
+});
+
+test('a saved video trains offline, and the minutes really played are sent later', async () => {
+  await open();
+  await tap('More', 'Save video');
   await waitFor(() => expect(phone.downloads.size).toBe(2));
   await closeApp();
   setAirplaneMode(true);

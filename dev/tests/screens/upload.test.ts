@@ -72,6 +72,26 @@ test('a cancelled upload stops, and can be sent after a restart', async () => {
   expect(await findText('Processing')).toBeOnTheScreen();
 });
 
+test('a draft whose file the system has cleared asks for the video again', async () => {
+  const teacher = await aCreator();
+  const cleared = new Set();
+  const files = { ...portsOfPhone().files, exists: (uri) => !cleared.has(uri) };
+  jest.spyOn(files, 'upload').mockReturnValueOnce(new Promise(() => {}));
+  openApp({ as: teacher, ports: { files } });
+  await startUpload();
+  await finishUpload();
+  await findText('0% uploaded');
+
+  cleared.add(phone.videoToPick.uri);
+  await tap('Cancel upload');
+  await findText(/This file is no longer on your phone/);
+  phone.videoToPick = { uri: aClip(), durationSec: 2, sizeBytes: 1000 };
+  await tap('Upload again', 'Choose from your library', 'Next', 'Next', 'Post video');
+
+  await findText('Processing');
+  expect(await videosOf(teacher)).toMatchObject([{ styleIds: ['house'] }]);
+});
+
 test('a failed video names its reason, and its caption goes into the next upload', async () => {
   const teacher = await aCreator();
   await aReadyVideo(teacher, { caption: 'Heel toe drill', content: Buffer.from('not a video') });

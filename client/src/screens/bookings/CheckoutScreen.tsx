@@ -15,6 +15,7 @@ import { useCheckout } from '../../hooks/bookings';
 import { useSession } from '../../hooks/sessions';
 import { useBookingOfSession } from '../../hooks/tickets';
 import type { ScreenProps } from '../../routes/params';
+import { GrantOffers } from '../plans/GrantOffers';
 import { HoldCountdown } from './HoldCountdown';
 import { nextStep } from './nextStep';
 import { OwnBookingNotice } from './OwnBookingNotice';
@@ -85,6 +86,7 @@ function Checkout({ session, videoId, onBooked }: Props): ReactNode {
     <Screen title={t(step === 'join_waitlist' ? 'waitlist.title' : 'checkout.title')} footer={footer()}>
       <SessionCard session={session} footer={own?.holdExpiresAt ? <HoldCountdown booking={own} /> : undefined} />
       {needsPayment && <DeadlineNotice session={session} hold={own} />}
+      {needsPayment && <GrantOffers studioId={session.studioId} />}
       {needsPayment && <PaymentChoice session={session} ways={ways} amount={amount} />}
       {step === 'join_waitlist' && <WaitlistTerms isFree={session.priceCents === 0} />}
     </Screen>

@@ -17,7 +17,7 @@ import { useAddToCalendar } from './useAddToCalendar';
 import { WaitlistTerms } from './WaitlistTerms';
 
 function Ticket({ booking, refresh }: { booking: Booking; refresh(): Promise<unknown> }): ReactNode {
-  const { t } = useTranslation('bookings');
+  const { t } = useTranslation(['bookings', 'common']);
   const navigation = useNavigation();
   const addToCalendar = useAddToCalendar();
   const { status, sessionId, session } = booking;
@@ -39,12 +39,14 @@ function Ticket({ booking, refresh }: { booking: Booking; refresh(): Promise<unk
       <PaymentFacts booking={booking} />
       {status === 'waitlisted' && <WaitlistTerms isFree={booking.priceCents === 0} />}
       <MenuGroup>
-        <LinkRow
-          icon="map-marker-outline"
-          label={t('ticket.directions')}
-          detail={session.studio.address}
-          onPress={() => openDirections(session.studio)}
-        />
+        {status !== 'cancelled' && (
+          <LinkRow
+            icon="map-marker-outline"
+            label={t('common:directions')}
+            detail={session.studio.address}
+            onPress={() => openDirections(session.studio)}
+          />
+        )}
         {status === 'confirmed' && (
           <LinkRow icon="calendar-plus" label={t('calendar.add')} onPress={() => addToCalendar(session)} />
         )}

@@ -8,10 +8,11 @@ import { Segments } from '../../components/buttons/Segments';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { SessionCard } from '../../components/sessions/SessionCard';
+import { useDayHeading } from '../../components/sessions/useDayHeading';
 import { Icon } from '../../components/text/Icon';
 import { useFormat } from '../../core/format';
 import { useNow } from '../../core/timers';
-import { dateOf, localStartOf, wallClock } from '../../core/wallClock';
+import { localStartOf } from '../../core/wallClock';
 import type { PagedData } from '../../hooks/serverData';
 import { usePastTickets, useUpcomingTickets } from '../../hooks/tickets';
 import { BookingBadges } from './BookingBadges';
@@ -40,8 +41,8 @@ function BookingCard({ booking, showsDay }: { booking: Booking; showsDay: boolea
 }
 
 function Upcoming(): ReactNode {
-  const { t } = useTranslation('bookings');
-  const format = useFormat();
+  const { t } = useTranslation(['bookings', 'common']);
+  const dayHeading = useDayHeading();
   const navigation = useNavigation();
   const now = useNow(60_000);
   const tickets = useUpcomingTickets();
@@ -50,21 +51,15 @@ function Upcoming(): ReactNode {
   const isOver = ({ session }: Booking): boolean => addMinutes(session.startsAt, session.durationMin) <= now;
   const data = tickets.data && [...tickets.data.filter((each) => !isOver(each)), ...tickets.data.filter(isOver)];
 
-  function headingOf(booking: Booking): string {
-    const start = localStartOf(booking.session);
-    if (isOver(booking)) return t('list.over');
-    return dateOf(start) === dateOf(wallClock(now, booking.session.utcOffsetMin)) ? t('list.today') : format.day(start);
-  }
-
   return (
     <PagedList
       from={{ ...tickets, data } as typeof tickets}
-      groupOf={headingOf}
+      groupOf={(booking) => (isOver(booking) ? t('list.over') : dayHeading(booking.session))}
       renderItem={(booking) => <BookingCard booking={booking} showsDay={isOver(booking)} />}
       empty={{
         icon: 'ticket-confirmation-outline',
         text: t('list.noUpcoming'),
-        action: { label: t('list.findClass'), onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }) },
+        action: { label: t('common:findClass'), onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }) },
       }}
     />
   );
@@ -85,7 +80,7 @@ function Past({ tickets }: { tickets: PagedData<Booking> }): ReactNode {
 }
 
 export function TicketsScreen(): ReactNode {
-  const { t } = useTranslation('bookings');
+  const { t } = useTranslation(['bookings', 'common']);
   const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
   // Loaded before it is asked for, so that it is there offline too.
   const past = usePastTickets();
@@ -97,8 +92,8 @@ export function TicketsScreen(): ReactNode {
           value={when}
           onChange={setWhen}
           options={[
-            { value: 'upcoming', label: t('list.upcoming') },
-            { value: 'past', label: t('list.past') },
+            { value: 'upcoming', label: t('common:upcoming') },
+            { value: 'past', label: t('common:past') },
           ]}
         />
       </View>

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
+import { useDayHeading } from '../../components/sessions/useDayHeading';
 import { useNearbySessions } from '../../hooks/discover';
 import type { ScreenProps } from '../../routes/params';
-import { SessionLink, useDayHeading } from './SessionLink';
+import { SessionLink } from './SessionLink';
 
 /** The sessions behind a block of the week that shows only their number. */
 export function CalendarSlotScreen({ route }: ScreenProps<'CalendarSlot'>): ReactNode {

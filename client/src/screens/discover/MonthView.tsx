@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureNotice } from '../../components/feedback/Notice';
 import { PagedList } from '../../components/layout/PagedList';
+import { useDayHeading } from '../../components/sessions/useDayHeading';
 import { useFormat } from '../../core/format';
 import { useOnReturn } from '../../core/onReturn';
 import { useMonthCounts, useNearbySessions } from '../../hooks/discover';
 import { MonthGrid } from './MonthGrid';
-import { SessionLink, useDayHeading } from './SessionLink';
+import { SessionLink } from './SessionLink';
 
 export interface CalendarViewProps {
   city: CityInput;
@@ -26,11 +27,8 @@ export function MonthView({ city, day, onDayChange }: CalendarViewProps): ReactN
   const busyDays = month.data?.items ?? [];
   const nextBusyDay = busyDays.find(({ date }) => date > day);
 
-  const refetch: typeof sessions.refetch = () => {
-    void month.refetch();
-    return sessions.refetch();
-  };
-  useOnReturn(refetch);
+  const refresh = (): Promise<unknown> => Promise.all([month.refetch(), sessions.refetch()]);
+  useOnReturn(refresh);
 
   const header = (
     <>
@@ -41,7 +39,8 @@ export function MonthView({ city, day, onDayChange }: CalendarViewProps): ReactN
 
   return (
     <PagedList
-      from={{ ...sessions, refetch }}
+      from={sessions}
+      onRefresh={refresh}
       header={header}
       groupOf={dayHeading}
       renderItem={(session) => <SessionLink session={session} showsDay={false} />}

@@ -65,7 +65,7 @@ export function NearbyMap({ maps: { Map }, area }: { maps: Maps; area: Area }): 
         onPinPress={setOpenId}
       />
       {studios.length === 0 && (
-        <View className="mx-8 self-center rounded-2xl bg-canvas shadow-lg">
+        <View className="mx-8 rounded-2xl bg-canvas shadow-lg">
           <Loaded from={nearby}>{() => <EmptyState {...nothingNearby} />}</Loaded>
         </View>
       )}

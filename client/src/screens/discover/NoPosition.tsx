@@ -39,7 +39,7 @@ export function NoPosition({ reason, onRetry, onChoosePlace }: Props): ReactNode
         />
       )}
       {reason === 'denied' && (
-        <Button kind="link" label={t('position.openSettings')} onPress={() => Linking.openSettings()} />
+        <Button kind="link" label={t('common:openSettings')} onPress={() => Linking.openSettings()} />
       )}
     </ScrollView>
   );

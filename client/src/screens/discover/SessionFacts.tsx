@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MenuGroup } from '../../components/menus/MenuGroup';
 import { InfoRow, LinkRow } from '../../components/menus/rows';
+import { useDayHeading } from '../../components/sessions/useDayHeading';
 import { Icon, type IconName } from '../../components/text/Icon';
 import { useFormat } from '../../core/format';
 import { localStartOf, wallClock } from '../../core/wallClock';
 import { useAddToCalendar } from '../bookings/useAddToCalendar';
 import { ProfileRow } from '../profiles/ProfileRow';
-import { useDayHeading } from './SessionLink';
 
 /** As wide as an avatar, so that the rows line up. */
 function RowIcon({ name }: { name: IconName }): ReactNode {

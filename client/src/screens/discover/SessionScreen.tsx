@@ -13,6 +13,7 @@ import { Text } from '../../components/text/Text';
 import { useFormat } from '../../core/format';
 import { useShareLink } from '../../core/share';
 import { localStartOf } from '../../core/wallClock';
+import { useRefreshAll } from '../../hooks/serverData';
 import { useSession } from '../../hooks/sessions';
 import { useOwnedStudios } from '../../hooks/studios';
 import { useMe } from '../../hooks/users';
@@ -73,6 +74,7 @@ export function SessionScreen({ route }: ScreenProps<'Session'>): ReactNode {
   const { t } = useTranslation(['common', 'discover']);
   const format = useFormat();
   const shareLink = useShareLink();
+  const refresh = useRefreshAll();
   const details = useSession(route.params.sessionId);
 
   function share(session: Session): void {
@@ -87,7 +89,7 @@ export function SessionScreen({ route }: ScreenProps<'Session'>): ReactNode {
           title={t(`kind.${session.kind}`)}
           actions={<IconButton icon="share-variant-outline" label={t('share')} onPress={() => share(session)} />}
           footer={<SessionAction session={session} />}
-          onRefresh={details.refetch}
+          onRefresh={refresh}
         >
           <Headline session={session} />
           <SessionFacts session={session} />

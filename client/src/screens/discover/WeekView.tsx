@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WeekGrid } from '../../components/calendar/WeekGrid';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { Loaded } from '../../components/feedback/Loaded';
+import { WeekPlaceholder } from '../../components/calendar/WeekPlaceholder';
 import { useOnReturn } from '../../core/onReturn';
 import { localStartOf, today } from '../../core/wallClock';
 import { useWeekEntries } from '../../hooks/discover';
@@ -29,18 +28,13 @@ export function WeekView({ city, day, onDayChange }: CalendarViewProps): ReactNo
       <WeekGrid
         sessions={entries}
         monday={mondayOf(day)}
+        opensAt={day}
         utcOffsetMin={entries[0]?.utcOffsetMin}
         onWeekChange={(monday) => onDayChange(monday === mondayOf(today()) ? today() : monday)}
         onSessionPress={({ id }) => navigate('Session', { sessionId: id })}
         onCrowdPress={openCrowd}
       />
-      {entries.length === 0 && (
-        <View className="absolute inset-x-12 rounded-2xl border border-line bg-canvas">
-          <Loaded from={week}>
-            {() => <EmptyState icon="calendar-blank-outline" text={t('calendar.emptyWeek')} />}
-          </Loaded>
-        </View>
-      )}
+      {entries.length === 0 && <WeekPlaceholder from={week} emptyText={t('calendar.emptyWeek')} />}
     </View>
   );
 }

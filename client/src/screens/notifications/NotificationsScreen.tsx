@@ -1,29 +1,21 @@
-import { addLocalDays } from '@eightcount/contract/rules/localDates';
-import type { Notification } from '@eightcount/contract/schemas/notifications';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { useFormat } from '../../core/format';
-import { dateOf, today, wallClock } from '../../core/wallClock';
+import { wallClock } from '../../core/wallClock';
 import { useMarkAllRead, useNotifications, useOpenNotification, useUnreadCount } from '../../hooks/notifications';
 import type { ScreenProps } from '../../routes/params';
 import { NotificationCard } from './NotificationCard';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactNode {
-  const { t } = useTranslation('notifications');
+  const { t } = useTranslation(['notifications', 'common']);
   const format = useFormat();
   const notifications = useNotifications();
   const unread = useUnreadCount();
   const markAllRead = useMarkAllRead();
   const open = useOpenNotification();
-
-  function dayOf({ createdAt }: Notification): string {
-    const day = dateOf(wallClock(createdAt));
-    if (day === today()) return t('today');
-    return day === addLocalDays(today(), -1) ? t('yesterday') : format.date(day);
-  }
 
   const actions = (
     <>
@@ -40,12 +32,12 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     <Screen title={t('title')} actions={actions} scrolls={false}>
       <PagedList
         from={notifications}
-        groupOf={dayOf}
+        groupOf={({ createdAt }) => format.dayHeading(wallClock(createdAt))}
         renderItem={(each) => <NotificationCard notification={each} onPress={() => open(each.id, each.link)} />}
         empty={{
           icon: 'bell-outline',
           text: t('empty'),
-          action: { label: t('findClass'), onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }) },
+          action: { label: t('common:findClass'), onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }) },
         }}
       />
     </Screen>

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
+import { useDayHeading } from '../../components/sessions/useDayHeading';
 import { useUpcomingSessions } from '../../hooks/profiles';
 import type { ScreenProps } from '../../routes/params';
-import { SessionLink, useDayHeading } from '../discover/SessionLink';
+import { SessionLink } from '../discover/SessionLink';
 
 export function AllSessionsScreen({ route: { params: profile } }: ScreenProps<'AllSessions'>): ReactNode {
   const { t } = useTranslation('profiles');

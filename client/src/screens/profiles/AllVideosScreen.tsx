@@ -1,33 +1,24 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { Loaded } from '../../components/feedback/Loaded';
+import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { VideoTile } from '../../components/video/VideoTile';
 import { useVideoList } from '../../hooks/videos';
 import type { ScreenProps } from '../../routes/params';
+import { useOpenPlayer } from '../training/useOpenPlayer';
 
-export function AllVideosScreen({ route, navigation }: ScreenProps<'AllVideos'>): ReactNode {
+export function AllVideosScreen({ route }: ScreenProps<'AllVideos'>): ReactNode {
   const { t } = useTranslation('profiles');
+  const openPlayer = useOpenPlayer();
   const videos = useVideoList(route.params);
 
   return (
     <Screen title={t('videos')} scrolls={false}>
-      <FlashList
-        data={videos.data}
-        numColumns={2}
-        renderItem={({ item }) => (
-          <View className="p-1.5">
-            <VideoTile video={item} onPress={() => navigation.navigate('Training', { videoId: item.id })} />
-          </View>
-        )}
-        onEndReached={() => videos.hasNextPage && !videos.isFetching && videos.fetchNextPage()}
-        contentContainerStyle={{ padding: 10 }}
-        ListEmptyComponent={
-          <Loaded from={videos}>{() => <EmptyState icon="movie-open-outline" text={t('noVideos')} />}</Loaded>
-        }
+      <PagedList
+        from={videos}
+        columns={2}
+        renderItem={(video) => <VideoTile video={video} onPress={() => openPlayer({ videoId: video.id })} />}
+        empty={{ icon: 'movie-open-outline', text: t('noVideos') }}
       />
     </Screen>
   );

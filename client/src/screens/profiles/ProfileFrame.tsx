@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
@@ -10,7 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { useShareLink } from '../../core/share';
 import { useFollow, useUpcomingSessions } from '../../hooks/profiles';
-import { refreshData } from '../../hooks/serverData';
+import { useRefreshAll } from '../../hooks/serverData';
 import { SessionLink } from '../discover/SessionLink';
 import { ProfileHeader, type Profile } from './ProfileHeader';
 import { VideoShelf } from './VideoShelf';
@@ -70,7 +69,7 @@ interface Props {
 export function ProfileFrame({ profile, isOwn, children }: Props): ReactNode {
   const { t } = useTranslation(['profiles', 'common']);
   const { navigate } = useNavigation();
-  const client = useQueryClient();
+  const refresh = useRefreshAll();
   const shareLink = useShareLink();
   const { id, kind, name } = profile;
   const isTeacher = kind === 'teacher';
@@ -92,12 +91,7 @@ export function ProfileFrame({ profile, isOwn, children }: Props): ReactNode {
   );
 
   return (
-    <Screen
-      title={t(kind)}
-      actions={actions}
-      footer={!isOwn && <FollowButton profile={profile} />}
-      onRefresh={() => refreshData(client)}
-    >
+    <Screen title={t(kind)} actions={actions} footer={!isOwn && <FollowButton profile={profile} />} onRefresh={refresh}>
       <ProfileHeader profile={profile} />
       <VideoShelf filter={isTeacher ? { creatorId: id } : { studioId: id }} />
       <NextSessions profile={profile} />

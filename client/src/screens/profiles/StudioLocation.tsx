@@ -12,13 +12,13 @@ import { usePorts } from '../../providers/ports';
 const FEW_STREETS_KM = 0.3;
 
 export function StudioLocation({ studio }: { studio: StudioSummary }): ReactNode {
-  const { t } = useTranslation('profiles');
+  const { t } = useTranslation(['profiles', 'common']);
   const { maps } = usePorts();
   const { id, name, address, lat, lng } = studio;
 
   return (
     <Section title={t('location')}>
-      <Card label={`${t('directions')}: ${address}`} onPress={() => openDirections(studio)} className="">
+      <Card label={`${t('common:directions')}: ${address}`} onPress={() => openDirections(studio)} className="">
         {maps && (
           <View aria-hidden pointerEvents="none" className="h-36 overflow-hidden rounded-t-2xl">
             <maps.Map
@@ -32,7 +32,7 @@ export function StudioLocation({ studio }: { studio: StudioSummary }): ReactNode
         )}
         <View className="px-4 py-1">
           <InfoRow
-            label={t('directions')}
+            label={t('common:directions')}
             detail={address}
             trailing={<Icon name="directions" color="accent-text" size={28} />}
           />

@@ -9,15 +9,17 @@ import { useFormat } from '../../core/format';
 import { wallClock } from '../../core/wallClock';
 import { useUnsentPracticeCount } from '../../hooks/practice';
 import { useProgressSummary, useTimeline } from '../../hooks/progress';
+import { useRefreshAll } from '../../hooks/serverData';
 import type { ScreenProps } from '../../routes/params';
 import { ProgressOverview } from './ProgressOverview';
 import { TimelineEntry } from './TimelineEntry';
 
 export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactNode {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation(['progress', 'common']);
   const format = useFormat();
   const summary = useProgressSummary();
   const timeline = useTimeline();
+  const refresh = useRefreshAll();
   const unsent = useUnsentPracticeCount();
 
   const header = (
@@ -29,7 +31,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactNo
       )}
     </>
   );
-  const findClass = { label: t('findClass'), onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }) };
+  const findClass = { label: t('common:findClass'), onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }) };
 
   return (
     <Screen
@@ -39,6 +41,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactNo
     >
       <PagedList
         from={timeline}
+        onRefresh={refresh}
         header={header}
         groupOf={(entry) => format.dateAs(wallClock(entry.at), { month: 'long', year: 'numeric' })}
         renderItem={(entry) => <TimelineEntry entry={entry} />}

@@ -8,7 +8,7 @@ import { usePorts } from '../../providers/ports';
 import type { Tools } from './useTools';
 
 export function SelfViewTool({ tools, onStart }: { tools: Tools; onStart(): void }): ReactNode {
-  const { t } = useTranslation('training');
+  const { t } = useTranslation(['training', 'common']);
   const { camera } = usePorts();
   const [refusal, setRefusal] = useState<CameraAccess | null>(null);
 
@@ -29,7 +29,7 @@ export function SelfViewTool({ tools, onStart }: { tools: Tools; onStart(): void
         onChange={(isOn) => (isOn ? turnOn() : tools.setShowsSelf(false))}
       />
       {refusal === 'blocked' && (
-        <LinkRow icon="cog-outline" label={t('self.openSettings')} onPress={() => Linking.openSettings()} />
+        <LinkRow icon="cog-outline" label={t('common:openSettings')} onPress={() => Linking.openSettings()} />
       )}
     </MenuGroup>
   );

@@ -10,9 +10,15 @@ import { Avatar } from '../../components/pictures/Avatar';
 import { Badge } from '../../components/text/Badge';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
+import { useOfferedGrants } from '../../hooks/clients';
 import { useUnreadCount } from '../../hooks/notifications';
-import { useOwnedStudios } from '../../hooks/studios';
+import { useOpenInvitations, useOwnedStudios } from '../../hooks/studios';
 import { useMe } from '../../hooks/users';
+
+/** How many things wait behind a row. */
+function Waiting({ count = 0 }: { count?: number }): ReactNode {
+  return count > 0 && <Badge tone="accent" label={String(count)} />;
+}
 
 export function MeScreen(): ReactNode {
   const { t } = useTranslation('users');
@@ -20,6 +26,8 @@ export function MeScreen(): ReactNode {
   const me = useMe();
   const studios = useOwnedStudios().data?.items ?? [];
   const unread = useUnreadCount();
+  const grants = useOfferedGrants().data?.items;
+  const invitations = useOpenInvitations();
   const isTeacher = me.roles.includes('teacher');
 
   return (
@@ -46,6 +54,7 @@ export function MeScreen(): ReactNode {
         <LinkRow
           icon="card-account-details-star-outline"
           label={t('me.subscriptions')}
+          trailing={<Waiting count={grants?.length} />}
           onPress={() => navigate('Subscriptions')}
         />
         <LinkRow icon="bookmark-outline" label={t('me.saved')} onPress={() => navigate('Saved')} />
@@ -53,7 +62,7 @@ export function MeScreen(): ReactNode {
         <LinkRow
           icon="bell-outline"
           label={t('me.notifications')}
-          trailing={unread > 0 && <Badge tone="accent" label={String(unread)} />}
+          trailing={<Waiting count={unread} />}
           onPress={() => navigate('Notifications')}
         />
       </MenuGroup>
@@ -62,6 +71,7 @@ export function MeScreen(): ReactNode {
         <LinkRow
           icon="human-male-board"
           label={t(isTeacher ? 'me.teaching' : 'me.becomeTeacher')}
+          trailing={<Waiting count={invitations.length} />}
           onPress={() => navigate('Teaching')}
         />
         {(isTeacher || studios.length > 0) && (

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { TAB_ROLE } from '../../../components/buttons/Segments';
 import { OfflineBanner } from '../../../components/feedback/OfflineBanner';
 import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
@@ -27,7 +28,7 @@ function ScopeTab({ scope, filter }: { scope: FeedScope; filter: FeedFilter }): 
 
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={t(scope)}
       aria-selected={isSelected}
       onPress={() => filter.setScope(scope)}

@@ -2,13 +2,14 @@ import type { Session } from '@eightcount/contract/schemas/sessions';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons/Button';
+import { View } from 'react-native';
 import { Segments } from '../../../components/buttons/Segments';
-import { Loaded } from '../../../components/feedback/Loaded';
 import { PickerField } from '../../../components/inputs/PickerField';
+import { Card } from '../../../components/layout/Card';
+import { PagedList } from '../../../components/layout/PagedList';
 import { Sheet } from '../../../components/layout/Sheet';
-import { MenuGroup } from '../../../components/menus/MenuGroup';
 import { ChoiceRow } from '../../../components/menus/rows';
+import { useDayHeading } from '../../../components/sessions/useDayHeading';
 import { useFormat } from '../../../core/format';
 import type { VideoDetailsControl } from '../../../core/videoDetails';
 import { localStartOf } from '../../../core/wallClock';
@@ -24,37 +25,44 @@ interface SheetProps {
 }
 
 function SessionSheet({ studioId, value, onPick, onClose }: SheetProps): ReactNode {
-  const { t } = useTranslation('videos', { keyPrefix: 'fields' });
+  const { t } = useTranslation(['videos', 'common']);
   const format = useFormat();
+  const dayHeading = useDayHeading();
   const [when, setWhen] = useState<(typeof TIMES)[number]>('upcoming');
   const pages = useLinkableSessions({ when, studioId: studioId ?? undefined });
 
+  const noSession = (
+    <Card className="px-4">
+      <ChoiceRow label={t('fields.noSession')} isChosen={value === null} onPress={() => onPick(null)} />
+    </Card>
+  );
+
   return (
-    <Sheet title={t('session')} isTall onClose={onClose}>
-      <Segments
-        options={TIMES.map((time) => ({ value: time, label: t(time) }))}
-        value={when}
-        onChange={(time) => setWhen(time)}
-      />
-      <Loaded from={pages}>
-        {(sessions) => (
-          <MenuGroup note={sessions.length === 0 ? t('noSessions') : undefined}>
-            <ChoiceRow label={t('noSession')} isChosen={value === null} onPress={() => onPick(null)} />
-            {sessions.map((session) => (
-              <ChoiceRow
-                key={session.id}
-                label={session.title}
-                detail={`${format.dayAndTime(localStartOf(session))} · ${session.studio.name}`}
-                isChosen={session.id === value?.id}
-                onPress={() => onPick(session)}
-              />
-            ))}
-          </MenuGroup>
+    <Sheet title={t('fields.session')} isTall scrolls={false} onClose={onClose}>
+      <View className="px-4 py-1">
+        <Segments<typeof when>
+          options={TIMES.map((time) => ({ value: time, label: t(`common:${time}`) }))}
+          value={when}
+          onChange={setWhen}
+        />
+      </View>
+      <PagedList
+        key={when}
+        from={pages}
+        header={noSession}
+        groupOf={dayHeading}
+        renderItem={(session) => (
+          <Card className="px-4">
+            <ChoiceRow
+              label={session.title}
+              detail={`${format.time(localStartOf(session))} · ${session.studio.name}`}
+              isChosen={session.id === value?.id}
+              onPress={() => onPick(session)}
+            />
+          </Card>
         )}
-      </Loaded>
-      {pages.hasNextPage && (
-        <Button kind="outline" label={t('showMore')} isBusy={pages.isFetchingNextPage} onPress={pages.fetchNextPage} />
-      )}
+        empty={{ icon: 'calendar-blank-outline', text: t('fields.noSessions') }}
+      />
     </Sheet>
   );
 }

@@ -8,9 +8,10 @@ import { Badge } from '../../../components/text/Badge';
 import { Text } from '../../../components/text/Text';
 import { useConfirm } from '../../../core/confirm';
 import { describeFailure } from '../../../core/failure';
-import { MAX_RETRIES, useFrame, useSendDraft } from '../../../hooks/uploads';
+import { MAX_RETRIES, useFrame, useHasFile, useSendDraft } from '../../../hooks/uploads';
 import { dropDraft, useTransfers, type Draft, type RunningTransfer } from '../../../stores/uploads';
 import { VideoRow } from '../VideoRow';
+import { FailureReason } from './FailureReason';
 
 function Progress({ transfer: { percent, retries } }: { transfer: RunningTransfer }): ReactNode {
   const { t } = useTranslation('videos', { keyPrefix: 'mine' });
@@ -25,17 +26,23 @@ function Progress({ transfer: { percent, retries } }: { transfer: RunningTransfe
 }
 
 function Retry({ draft, error }: { draft: Draft; error: unknown }): ReactNode {
-  const { t } = useTranslation(['videos', 'common']);
+  const { t } = useTranslation(['videos', 'common', 'errors']);
+  const { navigate } = useNavigation();
   const send = useSendDraft();
+  const hasFile = useHasFile(draft);
 
+  if (!hasFile) {
+    return (
+      <>
+        <FailureReason text={t('errors:file_gone')} />
+        <Button kind="outline" label={t('mine.uploadAgain')} onPress={() => navigate('Upload', { draft })} />
+      </>
+    );
+  }
   return (
     <>
-      {error ? (
-        <Text role="alert" variant="label" color="accent-text">
-          {describeFailure(error)}
-        </Text>
-      ) : null}
-      <Button kind="quiet" icon="refresh" label={t('common:retry')} onPress={() => send(draft)} />
+      {error ? <FailureReason text={describeFailure(error)} /> : null}
+      <Button kind="outline" icon="refresh" label={t('common:retry')} onPress={() => send(draft)} />
     </>
   );
 }

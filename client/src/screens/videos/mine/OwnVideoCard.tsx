@@ -11,6 +11,7 @@ import { useFormat } from '../../../core/format';
 import { localStartOf } from '../../../core/wallClock';
 import { useRemoveVideo } from '../../../hooks/videos';
 import { VideoRow } from '../VideoRow';
+import { FailureReason } from './FailureReason';
 
 const TONES = { processing: 'caution', ready: 'done', failed: 'cancelled', removed: 'neutral' } as const;
 
@@ -48,9 +49,7 @@ export function OwnVideoCard({ video }: { video: OwnVideo }): ReactNode {
 
   const failure = failureReason && (
     <>
-      <Text variant="label" color="accent-text">
-        {t(`errors:${failureReason}`)}
-      </Text>
+      <FailureReason text={t(`errors:${failureReason}`)} />
       <Button
         kind="outline"
         label={t('mine.uploadAgain')}

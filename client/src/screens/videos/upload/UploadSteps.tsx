@@ -16,7 +16,7 @@ import { useDiscardGuard } from '../../../core/confirm';
 import { useSchemaForm } from '../../../core/form';
 import { firstTrim } from '../../../core/trim';
 import { videoDetails, type VideoDetails } from '../../../core/videoDetails';
-import { useSendDraft } from '../../../hooks/uploads';
+import { useHasFile, useSendDraft } from '../../../hooks/uploads';
 import type { PickedVideo } from '../../../ports/library';
 import type { RootParams, ScreenProps } from '../../../routes/params';
 import { dropDraft, type Draft } from '../../../stores/uploads';
@@ -41,15 +41,16 @@ export function UploadSteps({ authors, start: { draft, ...start } }: Props): Rea
   const form = useSchemaForm(videoDetails, draft?.details ?? start.details ?? NO_DETAILS);
   const { isDirty } = useFormState({ control: form.control });
   const { value: styleIds, onChange: setStyleIds } = useController({ control: form.control, name: 'styleIds' }).field;
-  const [clip, setClip] = useState<Pick<Draft, 'id' | 'file' | 'trim'> | undefined>(draft);
+  const keptClip = useHasFile(draft) ? draft : undefined;
+  const [clip, setClip] = useState<Pick<Draft, 'id' | 'file' | 'trim'> | undefined>(keptClip);
   const [studioId, setStudioId] = useState(draft?.studioId ?? start.studioId ?? authors[0]?.value ?? null);
-  const [stepIndex, setStepIndex] = useState(draft ? STEPS.length - 1 : 0);
+  const [stepIndex, setStepIndex] = useState(keptClip ? STEPS.length - 1 : 0);
   const step = STEPS[stepIndex] ?? 'pick';
   const isPosted = useRef(false);
 
   const stepBack = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
   useBackButton(stepBack);
-  useDiscardGuard(() => !isPosted.current && (clip !== draft || isDirty));
+  useDiscardGuard(() => !isPosted.current && (clip !== keptClip || isDirty));
   // The swipe back starts where the first trim handle lies.
   useEffect(
     () => navigation.setOptions({ gestureEnabled: step !== 'trim' && Platform.OS === 'ios' }),

@@ -9,6 +9,7 @@ const id = `${exp.android.package}.dev`;
 module.exports = {
   ...exp,
   name: 'Eightcount Dev',
+  slug: 'eightcount-dev',
   ios: { ...exp.ios, bundleIdentifier: id },
   android: { ...exp.android, package: id },
   platforms: ['ios', 'android', 'web'],

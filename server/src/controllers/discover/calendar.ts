@@ -46,13 +46,11 @@ export async function listWeek(
   const area = await areaOf(context, viewerId, { ...city, ...week, radiusKm: CITY_RADIUS_KM });
   const rows = await listEntriesIn(context.db, area);
 
-  // A city's thousands of sessions share a few hundred starts, and finding an offset is slow.
-  const offsets = new Map<string, number>();
-  const entries = rows.map(({ timezone, ...row }) => {
-    const startsAt = row.startsAt.toISOString();
-    const offset = offsets.get(timezone + startsAt) ?? utcOffsetMin(timezone, row.startsAt);
-    offsets.set(timezone + startsAt, offset);
-    return { ...row, startsAt, utcOffsetMin: offset };
-  });
-  return wholeList(entries);
+  return wholeList(
+    rows.map(({ timezone, startsAt, ...row }) => ({
+      ...row,
+      startsAt: startsAt.toISOString(),
+      utcOffsetMin: utcOffsetMin(timezone, startsAt),
+    })),
+  );
 }

@@ -7,7 +7,7 @@ import { Refusal } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { findSessionStaff } from '../../queries/auth/staff';
 import { findSessionDetails, type SessionDetails } from '../../queries/sessions/details';
-import { listAttendeeIds, pageLinkableSessions } from '../../queries/videos/sessionLinks';
+import { listAttendeeIds, listSessionsToLink } from '../../queries/videos/sessionLinks';
 import type { VideoRow } from '../../queries/videos/videos';
 import { requireAccess } from '../auth/access';
 import { notify } from '../notifications/notify';
@@ -30,14 +30,14 @@ export async function requireLinkableSession(
 export async function listLinkableSessions(
   context: Context,
   userId: string,
-  { cursor, ...query }: LinkableSessionsQuery,
+  { cursor, limit, ...query }: LinkableSessionsQuery,
 ): Promise<Page<Session>> {
   if (query.studioId) await requireAccess(context, 'studioOwner', userId, query.studioId);
 
-  const page = { ...query, teacherId: userId, now: context.clock.now(), after: readCursor(cursor) };
+  const sessions = { ...query, teacherId: userId, now: context.clock.now() };
   return toPage(
-    await pageLinkableSessions(context.db, page),
-    query.limit,
+    await listSessionsToLink(context.db, sessions, { after: readCursor(cursor), limit: limit + 1 }),
+    limit,
     (row) => row.startsAt,
     (row) => presentSession(context, row),
   );

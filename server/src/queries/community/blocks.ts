@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import type { Row } from '../../core/tables';
+import { pagedBy, type Paging } from '../pagedBy';
 import type { UserRow } from '../users/users';
 
 export async function insertBlock(db: Database, block: Row<'blocks'>): Promise<void> {
@@ -19,15 +18,15 @@ export async function deleteBlock(db: Database, userId: string, blockedId: strin
 export function listBlockedUsers(
   db: Database,
   userId: string,
-  { after, limit }: { after?: Position; limit: number },
+  paging: Paging,
 ): Promise<(UserRow & { blockedAt: Date })[]> {
-  let query = db
+  return db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')
     .selectAll('users')
     .select('blocks.createdAt as blockedAt')
     .where('blocks.userId', '=', userId)
-    .where('users.deletedAt', 'is', null);
-  if (after) query = query.where(sql`(blocks.created_at, blocks.blocked_id)`, '<', sql`(${after.at}, ${after.id})`);
-  return query.orderBy('blocks.createdAt', 'desc').orderBy('blocks.blockedId', 'desc').limit(limit).execute();
+    .where('users.deletedAt', 'is', null)
+    .$call(pagedBy('blocks.createdAt', 'blocks.blockedId', 'desc', paging))
+    .execute();
 }

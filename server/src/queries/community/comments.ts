@@ -1,7 +1,7 @@
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import type { NewRow, Row } from '../../core/tables';
+import { pagedBy, type Paging } from '../pagedBy';
 import { notHiddenFrom } from './hidden';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row from the query.
@@ -32,11 +32,6 @@ function selectVisible(db: Database, viewerId: string) {
 
 export type CommentDetails = InferResult<ReturnType<typeof selectVisible>>[number];
 
-interface Slice {
-  after?: Position;
-  limit: number;
-}
-
 export function findVisibleComment(db: Database, viewerId: string, id: string): Promise<CommentDetails | undefined> {
   return selectVisible(db, viewerId).where('comments.id', '=', id).executeTakeFirst();
 }
@@ -45,24 +40,25 @@ export function listVisibleComments(
   db: Database,
   viewerId: string,
   videoId: string,
-  { after, limit }: Slice,
+  paging: Paging,
 ): Promise<CommentDetails[]> {
-  let query = selectVisible(db, viewerId)
+  return selectVisible(db, viewerId)
     .where('comments.videoId', '=', videoId)
-    .where('comments.parentId', 'is', null);
-  if (after) query = query.where(sql`(comments.created_at, comments.id)`, '<', sql`(${after.at}, ${after.id})`);
-  return query.orderBy('comments.createdAt', 'desc').orderBy('comments.id', 'desc').limit(limit).execute();
+    .where('comments.parentId', 'is', null)
+    .$call(pagedBy('comments.createdAt', 'comments.id', 'desc', paging))
+    .execute();
 }
 
 export function listVisibleReplies(
   db: Database,
   viewerId: string,
   parentId: string,
-  { after, limit }: Slice,
+  paging: Paging,
 ): Promise<CommentDetails[]> {
-  let query = selectVisible(db, viewerId).where('comments.parentId', '=', parentId);
-  if (after) query = query.where(sql`(comments.created_at, comments.id)`, '>', sql`(${after.at}, ${after.id})`);
-  return query.orderBy('comments.createdAt').orderBy('comments.id').limit(limit).execute();
+  return selectVisible(db, viewerId)
+    .where('comments.parentId', '=', parentId)
+    .$call(pagedBy('comments.createdAt', 'comments.id', 'asc', paging))
+    .execute();
 }
 
 /** Keeps a comment from being deleted until the transaction ends. */

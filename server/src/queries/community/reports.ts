@@ -1,8 +1,8 @@
 import type { ReviewCase } from '@eightcount/contract/schemas/community';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import type { NewRow, Row } from '../../core/tables';
+import { pagedBy, type Paging } from '../pagedBy';
 
 const NOTES_SHOWN = 5;
 
@@ -17,9 +17,9 @@ export async function insertReport(db: Database, report: NewRow<'contentReports'
     .execute();
 }
 
-export function listOpenCases(db: Database, { after, limit }: { after?: Position; limit: number }): Promise<CaseRow[]> {
+export function listOpenCases(db: Database, paging: Paging): Promise<CaseRow[]> {
   const ofSameCase = sql`content_reports where target_id = oldest.target_id and reviewed_at is null`;
-  let query = db
+  return db
     .selectFrom('contentReports as oldest')
     .selectAll()
     .select([
@@ -32,9 +32,9 @@ export function listOpenCases(db: Database, { after, limit }: { after?: Position
       ),
     ])
     .where('reviewedAt', 'is', null)
-    .where('id', '=', sql<string>`(select id from ${ofSameCase} order by created_at, id limit 1)`);
-  if (after) query = query.where(sql`(created_at, id)`, '>', sql`(${after.at}, ${after.id})`);
-  return query.orderBy('createdAt').orderBy('id').limit(limit).execute();
+    .where('id', '=', sql<string>`(select id from ${ofSameCase} order by created_at, id limit 1)`)
+    .$call(pagedBy('createdAt', 'id', 'asc', paging))
+    .execute();
 }
 
 /** False if no report was open. The rows stay to keep the content hidden, but their notes, which name people, go. */

@@ -1,20 +1,16 @@
-import { sql, type NotNull } from 'kysely';
+import type { NotNull } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
+import { pagedBy, type Paging } from '../pagedBy';
 import type { UserRow } from '../users/users';
 
-export function listStoppedUsers(
-  db: Database,
-  { after, limit }: { after?: Position; limit: number },
-): Promise<(UserRow & { postingStoppedAt: Date })[]> {
-  let query = db
+export function listStoppedUsers(db: Database, paging: Paging): Promise<(UserRow & { postingStoppedAt: Date })[]> {
+  return db
     .selectFrom('users')
     .selectAll()
     .where('postingStoppedAt', 'is not', null)
-    .where('deletedAt', 'is', null)
-    .$narrowType<{ postingStoppedAt: NotNull }>();
-  if (after) query = query.where(sql`(posting_stopped_at, id)`, '<', sql`(${after.at}, ${after.id})`);
-  return query.orderBy('postingStoppedAt', 'desc').orderBy('id', 'desc').limit(limit).execute();
+    .$narrowType<{ postingStoppedAt: NotNull }>()
+    .$call(pagedBy('postingStoppedAt', 'id', 'desc', paging))
+    .execute();
 }
 
 export async function clearPostingStop(db: Database, userId: string): Promise<void> {

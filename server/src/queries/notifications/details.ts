@@ -1,7 +1,7 @@
 import type { NotificationPayload } from '@eightcount/contract/schemas/notifications';
 import { sql, type InferResult, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
+import { pagedBy, type Paging } from '../pagedBy';
 
 function idInPayload(key: keyof NotificationPayload): RawBuilder<string> {
   return sql<string>`(notifications.payload ->> ${sql.lit(key)})::uuid`;
@@ -42,13 +42,9 @@ export function findNotificationDetails(db: Database, id: string): Promise<Notif
 }
 
 /** Newest first. */
-export function listNotificationDetails(
-  db: Database,
-  userId: string,
-  { after, limit }: { after?: Position; limit: number },
-): Promise<NotificationDetails[]> {
-  let query = selectDetails(db).where('notifications.userId', '=', userId);
-  if (after)
-    query = query.where(sql`(notifications.created_at, notifications.id)`, '<', sql`(${after.at}, ${after.id})`);
-  return query.orderBy('notifications.createdAt', 'desc').orderBy('notifications.id', 'desc').limit(limit).execute();
+export function listNotificationDetails(db: Database, userId: string, paging: Paging): Promise<NotificationDetails[]> {
+  return selectDetails(db)
+    .where('notifications.userId', '=', userId)
+    .$call(pagedBy('notifications.createdAt', 'notifications.id', 'desc', paging))
+    .execute();
 }

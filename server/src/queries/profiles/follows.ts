@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import type { NewRow } from '../../core/tables';
+import { pagedBy, type Paging } from '../pagedBy';
 import { selectProfile, type SummaryRow } from './summaries';
 
 export async function insertFollow(db: Database, follow: NewRow<'follows'>): Promise<void> {
@@ -32,18 +32,18 @@ export function countFollowers(
     .executeTakeFirstOrThrow();
 }
 
-export async function listFollowed(
+export function listFollowed(
   db: Database,
   userId: string,
-  { after, limit }: { after?: Position; limit: number },
+  paging: Paging,
 ): Promise<(SummaryRow & { followedAt: Date })[]> {
-  const { rows } = await sql<SummaryRow & { followedAt: Date }>`
-    select profile.*, follows.created_at as followed_at
-    from follows, lateral (${selectProfile(userId, sql.ref('follows.targetId'))} limit 1) as profile
-    where follows.user_id = ${userId}
-      ${after ? sql`and (follows.created_at, follows.target_id) < (${after.at}, ${after.id})` : sql``}
-    order by follows.created_at desc, follows.target_id desc
-    limit ${limit}
-  `.execute(db);
-  return rows;
+  const profile = sql<SummaryRow>`(${selectProfile(userId, sql.ref('follows.targetId'))} limit 1)`;
+  return db
+    .selectFrom('follows')
+    .crossJoinLateral(profile.as('profile'))
+    .selectAll('profile')
+    .select('follows.createdAt as followedAt')
+    .where('follows.userId', '=', userId)
+    .$call(pagedBy('follows.createdAt', 'follows.targetId', 'desc', paging))
+    .execute();
 }

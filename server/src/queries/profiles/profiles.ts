@@ -1,8 +1,8 @@
 import type { StyleId } from '@eightcount/contract/schemas/styles';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import type { Row } from '../../core/tables';
+import { pagedBy, type Paging } from '../pagedBy';
 import { selectSessionDetails, type SessionDetails } from '../sessions/details';
 import { isListedSession, isVisibleStudio, isVisibleTeacher } from './visible';
 
@@ -39,12 +39,12 @@ export async function listTaughtStyles(db: Database, { viewerId, kind, id, now }
 export function listTimetable(
   db: Database,
   { viewerId, kind, id, now }: Timetable,
-  { after, limit }: { after?: Position; limit: number },
+  paging: Paging,
 ): Promise<SessionDetails[]> {
-  let query = selectSessionDetails(db)
+  return selectSessionDetails(db)
     .where(`sessions.${kind}Id`, '=', id)
     .where(isListedSession(viewerId, now))
-    .where(isVisibleStudio(viewerId));
-  if (after) query = query.where(sql<boolean>`(sessions.starts_at, sessions.id) > (${after.at}, ${after.id})`);
-  return query.orderBy('sessions.startsAt').orderBy('sessions.id').limit(limit).execute();
+    .where(isVisibleStudio(viewerId))
+    .$call(pagedBy('sessions.startsAt', 'sessions.id', 'asc', paging))
+    .execute();
 }

@@ -1,7 +1,8 @@
 import type { Server as HttpServer } from 'node:http';
 import { id } from '@eightcount/contract/schemas/common';
+import type { Socket } from 'socket.io';
 import type { SocketServer } from '../adapters/socketLive';
-import { identifyCaller } from '../controllers/auth/tokens';
+import { identifyCaller, type Caller } from '../controllers/auth/tokens';
 import { countSpotsLeft } from '../controllers/sessions/read';
 import type { Context } from '../core/context';
 import { Refusal } from '../core/refusal';
@@ -12,10 +13,13 @@ export function serveSockets(context: Context, sockets: SocketServer, httpServer
   const { io } = sockets;
   io.attach(httpServer);
 
+  // Browsers drop headers on websockets, so the same value may come in the handshake's payload.
+  async function identify({ handshake }: Socket): Promise<Caller> {
+    return identifyCaller(context, handshake.headers.authorization ?? String(handshake.auth.authorization));
+  }
+
   io.use((socket, next) => {
-    // Browsers drop headers on websockets, so the same value may come in the handshake's payload.
-    const authorization = socket.handshake.headers.authorization ?? String(socket.handshake.auth.authorization);
-    identifyCaller(context, authorization).then(
+    identify(socket).then(
       (caller) => {
         socket.data = caller;
         next();
@@ -26,6 +30,9 @@ export function serveSockets(context: Context, sockets: SocketServer, httpServer
 
   io.on('connection', (socket) => {
     void socket.join([`user:${socket.data.userId}`, `token:${socket.data.tokenId}`]);
+    // A sign-out during the handshake found the token's room still empty. After an outage, the phone just reconnects.
+    identify(socket).catch(() => socket.conn.close());
+
     socket.on('session:watch', (sessionId) => {
       if (id.safeParse(sessionId).success && socket.rooms.size < MAX_ROOMS_A_SOCKET) {
         void socket.join(`session:${sessionId}`);

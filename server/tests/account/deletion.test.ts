@@ -1,4 +1,5 @@
 import { accountRoutes } from '@eightcount/contract/routes/account';
+import { authRoutes } from '@eightcount/contract/routes/auth';
 import { discoverRoutes } from '@eightcount/contract/routes/discover';
 import { userRoutes } from '@eightcount/contract/routes/users';
 import { testRoutes } from '@eightcount/dev/routes';
@@ -15,10 +16,12 @@ import { checkIn, goToMinute } from '@eightcount/dev/tests/builders/door';
 import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
 import { aPerson, aVisitor } from '@eightcount/dev/tests/builders/people';
 import { aDancerWithPack, aMember } from '@eightcount/dev/tests/builders/plans';
-import { setOutages } from '@eightcount/dev/tests/builders/server';
+import { newestCodeFor, setOutages } from '@eightcount/dev/tests/builders/server';
 import { aSession, aStudio, aTeacherAt, scheduleOf } from '@eightcount/dev/tests/builders/studios';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
-import { eraseAccount } from '../../src/controllers/account/deletion';
+import { deleteOwnAccount, eraseAccount } from '../../src/controllers/account/deletion';
+import { inTransaction } from '../../src/core/transaction';
 import { server } from '../support/server';
 
 let studio;
@@ -28,6 +31,11 @@ const renewalStates = () => [...server.billing.books.memberships.values()].map((
 async function aDancerWithTicket(options = {}) {
   const [dancer, session] = [await aPerson(), await aSession(studio, options)];
   return Object.assign(dancer, { session, booking: await bookByCard(dancer, session) });
+}
+
+async function countWaitingForLocks() {
+  const waiting = sql`select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return (await waiting.execute(server.context.db)).rows.length;
 }
 
 beforeEach(async () => {
@@ -79,6 +87,21 @@ test('the address signs up again as a new, empty account', async () => {
 
   expect(user.id).not.toBe(ana.id);
   expect(user.displayName).toBe('');
+});
+
+test('a sign-in during the deletion gets a new account, and no token for the old one', async () => {
+  const ana = await aPerson();
+  await ana.call(authRoutes.requestCode, { body: { email: ana.email } });
+  const body = { email: ana.email, code: await newestCodeFor(ana.email) };
+
+  let signIn;
+  await inTransaction(server.context, async (tx) => {
+    await deleteOwnAccount(tx, ana.id);
+    signIn = aVisitor().call(authRoutes.verifyCode, { body });
+    await expect.poll(countWaitingForLocks).toBe(1);
+  });
+
+  expect((await signIn).user.id).not.toBe(ana.id);
 });
 
 test('two deletions at once refund once', async () => {

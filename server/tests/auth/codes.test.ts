@@ -1,7 +1,9 @@
 import { authRoutes } from '@eightcount/contract/routes/auth';
+import { signInCodeIn } from '@eightcount/dev/routes';
 import { aPerson, aVisitor } from '@eightcount/dev/tests/builders/people';
 import { mailsTo, newestCodeFor } from '@eightcount/dev/tests/builders/server';
-import { expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
+import { AddressRejected } from '../../src/ports/mail';
 import { server } from '../support/server';
 
 const ANA = 'ana@example.com';
@@ -13,6 +15,8 @@ async function requestCode(email = ANA, language?: 'de') {
 
 const verify = (code: string, email = ANA) => aVisitor().call(authRoutes.verifyCode, { body: { email, code } });
 const otherThan = (code: string) => (code === '000000' ? '111111' : '000000');
+
+afterEach(() => void vi.restoreAllMocks());
 
 test('a mailed code makes a new, empty account', async () => {
   const { user } = await verify(await requestCode());
@@ -38,6 +42,17 @@ test('an address with spaces and capitals finds the same account', async () => {
   const { user } = await verify(await requestCode(' Ana@Example.com '), 'ANA@example.com');
 
   expect(user.id).toBe(ana.id);
+});
+
+test("the reply doesn't tell whether an account exists", async () => {
+  await aPerson({ email: ANA });
+  async function replyTo(email) {
+    const body = new Blob([JSON.stringify({ email })], { type: 'application/json' });
+    const reply = await aVisitor().fetch(authRoutes.requestCode.path, { method: 'POST', body });
+    return [reply.status, await reply.text()];
+  }
+
+  expect(await replyTo(ANA)).toEqual(await replyTo('nobody@example.com'));
 });
 
 test('a code works once', async () => {
@@ -99,6 +114,22 @@ test('a code that could not be mailed can be asked for again at once', async () 
   server.mailbox.state = 'up';
 
   await expect(verify(await requestCode())).resolves.toHaveProperty('token');
+});
+
+test('a code that was guessed at counts, although it could not be mailed', async () => {
+  vi.spyOn(server.context.mail, 'send').mockImplementationOnce(async (mail) => {
+    await expect(verify(otherThan(signInCodeIn(mail)))).rejects.toThrow('code_wrong');
+    throw new Error('Timed out');
+  });
+  await expect(requestCode()).rejects.toThrow('mail_unavailable');
+
+  await expect(requestCode()).rejects.toThrow('code_too_soon');
+});
+
+test('an address that the mail server rejects is bad input, and no outage', async () => {
+  vi.spyOn(server.context.mail, 'send').mockRejectedValueOnce(new AddressRejected());
+
+  await expect(requestCode()).rejects.toMatchObject({ status: 400, details: { field: 'email' } });
 });
 
 test('100 people sign in within a minute from one IP address', async () => {

@@ -1,5 +1,5 @@
 import { accountRoutes } from '@eightcount/contract/routes/account';
-import { deleteAccount } from '../../controllers/account/deletion';
+import { deleteOwnAccount } from '../../controllers/account/deletion';
 import { exportOwnData } from '../../controllers/account/exportData';
 import { previewDeletion } from '../../controllers/account/previewDeletion';
 import { endpoint } from '../endpoint';
@@ -16,5 +16,5 @@ export const accountEndpoints = [
     await http.reply.headers(EXPORT_HEADERS).send(file);
   }),
   endpoint(accountRoutes.previewDeletion, (context, { userId }) => previewDeletion(context, userId)),
-  endpoint(accountRoutes.delete, (context, { userId }) => deleteAccount(context, userId)),
+  endpoint(accountRoutes.delete, (context, { userId }) => deleteOwnAccount(context, userId)),
 ];

@@ -57,7 +57,7 @@ async function blankProfiles(tx: Transaction, user: UserRow): Promise<void> {
 }
 
 /** Does what can't wait, in one transaction that calls no outside service, and queues the rest. */
-export function deleteAccount(context: Context, userId: string): Promise<User> {
+export function deleteOwnAccount(context: Context, userId: string): Promise<User> {
   return inTransaction(context, async (tx) => {
     const user = await lockUser(tx.db, userId);
     if (user.email === null) throw new Refusal('signed_out');

@@ -13,7 +13,8 @@ import { Refusal } from '../../core/refusal';
 import { isSameSecret, keyedHash } from '../../core/secrets';
 import { inTransaction } from '../../core/transaction';
 import { signInMail } from '../../mail/signInMail';
-import { deleteCode, deleteCodesBefore, insertCode, listCodesSince, updateCode } from '../../queries/auth/codes';
+import { AddressRejected } from '../../ports/mail';
+import { deleteCodesBefore, deleteUntriedCode, insertCode, listCodesSince, updateCode } from '../../queries/auth/codes';
 import { lockName } from '../../queries/system/locks';
 import { findOrInsertUser } from '../../queries/users/users';
 import { enforceRateLimit } from '../system/rateLimit';
@@ -56,8 +57,10 @@ export async function requestCode(context: Context, request: CodeRequest, ip: st
     await context.mail.send(signInMail(request, code));
   } catch (err) {
     context.log.warn({ err }, 'sign-in mail not sent');
-    await deleteCode(context.db, id);
-    throw new Refusal('mail_unavailable');
+    await deleteUntriedCode(context.db, id);
+    throw err instanceof AddressRejected
+      ? new Refusal('invalid_input', { field: 'email' })
+      : new Refusal('mail_unavailable');
   }
 }
 

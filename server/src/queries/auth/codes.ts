@@ -20,8 +20,9 @@ export async function updateCode(db: Database, id: string, changes: RowChanges<'
   await db.updateTable('signInCodes').set(changes).where('id', '=', id).execute();
 }
 
-export async function deleteCode(db: Database, id: string): Promise<void> {
-  await db.deleteFrom('signInCodes').where('id', '=', id).execute();
+/** A code that was guessed at stays, so that it counts towards its address's limit. */
+export async function deleteUntriedCode(db: Database, id: string): Promise<void> {
+  await db.deleteFrom('signInCodes').where('id', '=', id).where('wrongTries', '=', 0).execute();
 }
 
 export async function deleteCodesBefore(db: Database, before: Date): Promise<void> {

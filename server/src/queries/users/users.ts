@@ -15,8 +15,9 @@ export function findUserByEmail(db: Database, email: string): Promise<UserRow | 
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
+/** Locks the account, so that a sign-in either ends before its deletion begins or makes a new one after it. */
 export async function findOrInsertUser(db: Database, user: NewRow<'users'> & { email: string }): Promise<UserRow> {
-  const known = await findUserByEmail(db, user.email);
+  const known = await db.selectFrom('users').selectAll().where('email', '=', user.email).forShare().executeTakeFirst();
   return known ?? db.insertInto('users').values(user).returningAll().executeTakeFirstOrThrow();
 }
 

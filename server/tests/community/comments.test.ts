@@ -118,6 +118,12 @@ test('an author removes their comment, and its replies go with it', async () => 
   expect(await commentCount()).toBe(0);
 });
 
+test('news of a comment goes with the comment', async () => {
+  await remove(dancer, await aComment(dancer, video));
+
+  expect(await kindsToldTo(creator)).toEqual([]);
+});
+
 test("the creator can remove anyone's comment", async () => {
   await remove(creator, await aComment(dancer, video));
 

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { communityRoutes } from '@eightcount/contract/routes/community';
+import { notificationRoutes } from '@eightcount/contract/routes/notifications';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { aComment, block, commentsSeenBy, report } from '@eightcount/dev/tests/builders/community';
-import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
+import { notificationsOf, registerPhone } from '@eightcount/dev/tests/builders/notifications';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { setServerTime } from '@eightcount/dev/tests/builders/server';
 import { aCreator, aReadyVideo } from '@eightcount/dev/tests/builders/videos';
 import { startOfHour } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
+import { server } from '../support/server';
 
 let creator, dancer, other, video;
 
@@ -81,6 +83,26 @@ test("a blocked person's replies aren't counted", async () => {
   await block(dancer, other);
 
   expect(await commentsSeenBy(dancer, video)).toMatchObject([{ replyCount: 0 }]);
+});
+
+test('news of a comment leaves the list and the badge when its author is blocked', async () => {
+  await aComment(other, video);
+
+  await block(creator, other);
+
+  expect(await notificationsOf(creator)).toEqual([]);
+  expect(await creator.call(notificationRoutes.unread)).toEqual({ count: 0 });
+});
+
+test('nothing is pushed of a comment by someone whom its reader reported', async () => {
+  await registerPhone(creator);
+  await report(creator, 'profile', other);
+
+  await aComment(other, video);
+  await aComment(dancer, video);
+  await server.runJobs();
+
+  expect(server.push.sent).toMatchObject([{ body: 'Dana Dancer commented on your video.' }]);
 });
 
 test("a blocked person can't comment on the blocker's video", async () => {

@@ -4,7 +4,7 @@ import type { NotificationKind } from '@eightcount/contract/schemas/notification
 import type { Context } from '../../core/context';
 import { Refusal } from '../../core/refusal';
 import { inTransaction, type Transaction } from '../../core/transaction';
-import { findVisibleComment, holdComment, insertComment, type CommentDetails } from '../../queries/community/comments';
+import { holdComment, insertComment, type CommentDetails } from '../../queries/community/comments';
 import { notify } from '../notifications/notify';
 import { enforceRateLimit, type RateLimit } from '../system/rateLimit';
 import { requireWithinVideo } from '../training/withinVideo';
@@ -33,10 +33,10 @@ async function announce(tx: Transaction, comment: CommentDetails, answered: Comm
   if (answered) recipients.set(answered.authorId, 'comment_reply');
   recipients.delete(authorId);
 
-  for (const [userId, kind] of recipients) {
-    const canSeeIt = await findVisibleComment(tx.db, userId, commentId);
-    if (canSeeIt) await notify(tx, [{ userId, kind, authorId, payload: { videoId, commentId } }]);
-  }
+  await notify(
+    tx,
+    [...recipients].map(([userId, kind]) => ({ userId, kind, authorId, payload: { videoId, commentId } })),
+  );
 }
 
 export async function addComment(

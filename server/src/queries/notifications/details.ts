@@ -1,11 +1,7 @@
-import type { NotificationPayload } from '@eightcount/contract/schemas/notifications';
-import { sql, type InferResult, type RawBuilder } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../core/database';
 import { pagedBy, type Paging } from '../pagedBy';
-
-function idInPayload(key: keyof NotificationPayload): RawBuilder<string> {
-  return sql<string>`(notifications.payload ->> ${sql.lit(key)})::uuid`;
-}
+import { idInPayload, isShownTo } from './shown';
 
 /** Notifications with their reader, and with the present names of what they are about. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely derives the row's type from this.
@@ -38,13 +34,17 @@ function selectDetails(db: Database) {
 export type NotificationDetails = InferResult<ReturnType<typeof selectDetails>>[number];
 
 export function findNotificationDetails(db: Database, id: string): Promise<NotificationDetails | undefined> {
-  return selectDetails(db).where('notifications.id', '=', id).executeTakeFirst();
+  return selectDetails(db)
+    .where('notifications.id', '=', id)
+    .where(isShownTo(sql.ref('readers.id')))
+    .executeTakeFirst();
 }
 
 /** Newest first. */
 export function listNotificationDetails(db: Database, userId: string, paging: Paging): Promise<NotificationDetails[]> {
   return selectDetails(db)
     .where('notifications.userId', '=', userId)
+    .where(isShownTo(userId))
     .$call(pagedBy('notifications.createdAt', 'notifications.id', 'desc', paging))
     .execute();
 }

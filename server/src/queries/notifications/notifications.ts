@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 import type { NewRow, Row } from '../../core/tables';
+import { isShownTo } from './shown';
 
 type Inserted = Pick<Row<'notifications'>, 'id' | 'userId' | 'kind' | 'readAt'>;
 
@@ -23,6 +24,7 @@ export function countUnread(db: Database, userId: string): Promise<{ count: numb
     .select(sql<number>`count(*)::int`.as('count'))
     .where('userId', '=', userId)
     .where('readAt', 'is', null)
+    .where(isShownTo(userId))
     .executeTakeFirstOrThrow();
 }
 

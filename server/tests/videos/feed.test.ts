@@ -1,13 +1,11 @@
-import { profileRoutes } from '@eightcount/contract/routes/profiles';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { aComment, block } from '@eightcount/dev/tests/builders/community';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
+import { follow } from '@eightcount/dev/tests/builders/profiles';
 import { aSession, aStudio } from '@eightcount/dev/tests/builders/studios';
 import { aCreator, anUpload } from '@eightcount/dev/tests/builders/videos';
 import { expect, test } from 'vitest';
 import { aListedVideo, captionsIn, feedOf } from './listed';
-
-const follow = (dancer, { id }) => dancer.call(profileRoutes.follow, { params: { id } });
 
 const FEEDS = [
   ['All', {}],

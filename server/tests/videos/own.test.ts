@@ -1,6 +1,10 @@
+import { accountRoutes } from '@eightcount/contract/routes/account';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
+import { aComment } from '@eightcount/dev/tests/builders/community';
+import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { setServerTime } from '@eightcount/dev/tests/builders/server';
 import { aSession, aStudio, aTeacherAt } from '@eightcount/dev/tests/builders/studios';
+import { aSection } from '@eightcount/dev/tests/builders/training';
 import { aCreator, aReadyVideo } from '@eightcount/dev/tests/builders/videos';
 import { addHours } from 'date-fns';
 import { expect, test } from 'vitest';
@@ -71,6 +75,18 @@ test("a removed video's files are deleted", async () => {
   await server.runJobs();
 
   expect(storedFiles()).toEqual([]);
+});
+
+test("a removed video's comments and sections are deleted", async () => {
+  const [teacher, dancer] = [await aCreator(), await aPerson()];
+  const video = await aListedVideo(teacher, { durationSec: 60 });
+  await aComment(dancer, video);
+  await aSection(dancer, video);
+
+  await remove(teacher, video);
+
+  const ownData = await (await dancer.fetch(accountRoutes.exportData.path)).json();
+  expect(ownData).toMatchObject({ comments: [], videoSections: [] });
 });
 
 test('a teacher is offered the sessions that they teach, the nearest first', async () => {

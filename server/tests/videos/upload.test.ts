@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { userRoutes } from '@eightcount/contract/routes/users';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { MEGABYTE } from '@eightcount/contract/rules/videos';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
@@ -131,6 +132,15 @@ test("the video of an owner who doesn't teach is their studio's", async () => {
   const studio = await aStudio({ name: 'Studio Nord' });
 
   expect(await anUpload(studio.owner)).toMatchObject({ studio: { name: 'Studio Nord' } });
+});
+
+test("an owner's video of a class that they give elsewhere is not that other studio's", async () => {
+  const elsewhere = await aStudio();
+  const guest = await aTeacherAt(elsewhere, { person: (await aStudio()).owner });
+  const { id: sessionId } = await aSession(elsewhere, { teacherId: guest.id });
+  await guest.call(userRoutes.update, { body: { roles: ['owner'] } });
+
+  expect(await anUpload(guest, { sessionId })).toMatchObject({ studio: null, sessionId });
 });
 
 test('two tries of one upload make one video and keep one file', async () => {

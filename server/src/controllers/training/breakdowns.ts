@@ -26,18 +26,18 @@ export async function getBreakdowns(context: Context, userId: string, videoId: s
   };
 }
 
-async function requireCreator(context: Context, userId: string, videoId: string): Promise<void> {
+async function requireOwnVideo(context: Context, userId: string, videoId: string): Promise<void> {
   const { creatorId } = await requireVisibleVideo(context, userId, videoId);
   if (creatorId !== userId) throw new Refusal('forbidden');
 }
 
 export async function publishBreakdown(context: Context, userId: string, videoId: string): Promise<void> {
-  await requireCreator(context, userId, videoId);
+  await requireOwnVideo(context, userId, videoId);
   await requireMayPost(context, userId);
   await insertPublishedBreakdown(context.db, videoId);
 }
 
 export async function unpublishBreakdown(context: Context, userId: string, videoId: string): Promise<void> {
-  await requireCreator(context, userId, videoId);
+  await requireOwnVideo(context, userId, videoId);
   await deletePublishedBreakdown(context.db, videoId);
 }

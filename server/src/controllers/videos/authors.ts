@@ -23,9 +23,7 @@ export async function studioToPostFor(
   if (studio) return studio.id;
   if (creator.roles.includes('teacher')) return null;
 
-  // An owner who doesn't teach has no public profile, so their video is always a studio's.
-  if (session) return session.studioId;
-  const [firstStudio] = await listStudiosOf(context.db, creator.id);
-  if (!firstStudio) throw new Refusal('not_a_creator');
-  return firstStudio.id;
+  // An owner who doesn't teach has no public profile, so their video is their studio's, if they have one yet.
+  const ownIds = (await listStudiosOf(context.db, creator.id)).map(({ id }) => id);
+  return ownIds.find((id) => !session || id === session.studioId) ?? null;
 }

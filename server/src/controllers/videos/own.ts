@@ -14,7 +14,7 @@ import { lockOwnVideo } from './access';
 import { loadRows } from './pages';
 import { presentVideo } from './present';
 import { getVideo } from './read';
-import { requireLinkableSession } from './sessionLinks';
+import { requireLinkableSession, tellAttendees } from './sessionLinks';
 
 export async function listOwnVideos(context: Context, userId: string, query: PageQuery): Promise<Page<OwnVideo>> {
   const rows = await loadRows(context, userId, query, pickOwn);
@@ -41,9 +41,11 @@ export function updateOwnVideo(
     await requireMayPost(tx, userId);
 
     const { caption = video.caption, styleIds = video.styleIds, sessionId = video.sessionId } = changes;
-    if (sessionId && sessionId !== video.sessionId) await requireLinkableSession(tx, userId, sessionId, video.studioId);
+    const isNewLink = sessionId !== null && sessionId !== video.sessionId;
+    if (isNewLink) await requireLinkableSession(tx, userId, sessionId, video.studioId);
 
     await updateVideo(tx.db, videoId, { caption, styleIds, sessionId });
+    if (isNewLink && video.status === 'ready') await tellAttendees(tx, { ...video, sessionId });
     return getVideo(tx, userId, videoId);
   });
 }

@@ -1,15 +1,14 @@
 import type { Context } from '../../core/context';
 import { inTransaction, type Transaction } from '../../core/transaction';
-import { deleteSavesOfVideos } from '../../queries/videos/reactions';
-import { listVideoIdsOf, markVideosRemoved } from '../../queries/videos/videos';
+import { deleteAdditionsTo, listVideoIdsOf, markVideosRemoved } from '../../queries/videos/videos';
 import { queueFileRemoval } from '../media/removal';
 import { lockOwnVideo } from './access';
 import { everyKeyOf } from './files';
 
-/** Takes videos out of every list, and erases their captions and files. Safe to run twice. */
+/** Takes videos out of every list, and erases their captions, comments, sections and files. Safe to run twice. */
 export async function removeVideos(tx: Transaction, ids: string[]): Promise<void> {
   const removedIds = await markVideosRemoved(tx.db, ids);
-  await deleteSavesOfVideos(tx.db, removedIds);
+  await deleteAdditionsTo(tx.db, removedIds);
   await queueFileRemoval(tx, removedIds.flatMap(everyKeyOf));
 }
 

@@ -7,7 +7,7 @@ import { Refusal } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { findSessionStaff } from '../../queries/auth/staff';
 import { findSessionDetails, type SessionDetails } from '../../queries/sessions/details';
-import { listAttendeeIds, listSessionsToLink } from '../../queries/videos/sessionLinks';
+import { listAttendeesToTell, listSessionsToLink } from '../../queries/videos/sessionLinks';
 import type { VideoRow } from '../../queries/videos/videos';
 import { requireAccess } from '../auth/access';
 import { notify } from '../notifications/notify';
@@ -43,11 +43,11 @@ export async function listLinkableSessions(
   );
 }
 
-/** Tells those who were checked in at the video's session that they can now practise it. */
+/** Tells those who were checked in at the video's session that they can now practise it, each once. */
 export async function tellAttendees(tx: Transaction, { id: videoId, sessionId, creatorId }: VideoRow): Promise<void> {
   if (!sessionId) return;
 
-  const attendeeIds = await listAttendeeIds(tx.db, sessionId);
+  const attendeeIds = await listAttendeesToTell(tx.db, sessionId, videoId);
   await notify(
     tx,
     attendeeIds

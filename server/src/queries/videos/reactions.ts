@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 import type { NewRow } from '../../core/tables';
-import { anyOf } from '../anyOf';
 
 /** The count moves in the same statement, and only if the like is new. */
 export async function insertLike(db: Database, like: NewRow<'likes'>): Promise<void> {
@@ -54,8 +53,4 @@ export async function deleteSaves(db: Database, filter: ReactionFilter): Promise
     .deleteFrom('saves')
     .where((eb) => eb.and(filter))
     .execute();
-}
-
-export async function deleteSavesOfVideos(db: Database, videoIds: string[]): Promise<void> {
-  await db.deleteFrom('saves').where('videoId', '=', anyOf(videoIds)).execute();
 }

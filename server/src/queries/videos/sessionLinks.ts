@@ -1,4 +1,5 @@
 import type { LinkableSessionsQuery } from '@eightcount/contract/schemas/videos';
+import { sql } from 'kysely';
 import type { Database } from '../../core/database';
 import { pagedBy, type Paging } from '../pagedBy';
 import { selectSessionDetails, type SessionDetails } from '../sessions/details';
@@ -22,12 +23,19 @@ export function listSessionsToLink(
     .execute();
 }
 
-export async function listAttendeeIds(db: Database, sessionId: string): Promise<string[]> {
+/** Those who were checked in at the session, and haven't heard of this video yet. */
+export async function listAttendeesToTell(db: Database, sessionId: string, videoId: string): Promise<string[]> {
   const rows = await db
     .selectFrom('bookings')
     .select('userId')
     .where('sessionId', '=', sessionId)
     .where('status', '=', 'attended')
+    .where(
+      sql<boolean>`not exists (
+        select from notifications
+        where user_id = bookings.user_id and kind = 'class_video' and payload ->> 'videoId' = ${videoId}
+      )`,
+    )
     .execute();
   return rows.map((row) => row.userId);
 }

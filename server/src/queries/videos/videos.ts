@@ -60,3 +60,10 @@ export async function markVideosRemoved(db: Database, ids: string[]): Promise<st
   await reindexStyles(db, ids);
   return rows.map((row) => row.id);
 }
+
+/** What people added to the videos, and could no longer reach. */
+export async function deleteAdditionsTo(db: Database, videoIds: string[]): Promise<void> {
+  for (const table of ['saves', 'comments', 'videoSections', 'videoCounts', 'publishedBreakdowns'] as const) {
+    await db.deleteFrom(table).where('videoId', '=', anyOf(videoIds)).execute();
+  }
+}

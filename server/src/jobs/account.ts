@@ -1,4 +1,4 @@
-import { eraseAccount, erasureQueue } from '../controllers/account/deletion';
+import { eraseAccount, erasureQueue } from '../controllers/account/erasure';
 import { onQueue } from './job';
 
 export const accountJobs = [onQueue(erasureQueue, eraseAccount)];

@@ -20,7 +20,8 @@ import { newestCodeFor, setOutages } from '@eightcount/dev/tests/builders/server
 import { aSession, aStudio, aTeacherAt, scheduleOf } from '@eightcount/dev/tests/builders/studios';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
-import { deleteOwnAccount, eraseAccount } from '../../src/controllers/account/deletion';
+import { deleteOwnAccount } from '../../src/controllers/account/deletion';
+import { eraseAccount } from '../../src/controllers/account/erasure';
 import { inTransaction } from '../../src/core/transaction';
 import { server } from '../support/server';
 
@@ -182,6 +183,16 @@ test("an owner's deletion refunds what its preview said: bookings, and passes pr
 
   expect(preview.studios).toMatchObject([{ name: 'Studio Nord', sessionCount: 2, refundCents: 6300 }]);
   expect(refundedAmounts()).toEqual([1500, 4800]);
+});
+
+test("an owner's dancers are refunded even if no worker runs until their class is over", async () => {
+  await aDancerWithTicket({ startsInHours: 2 });
+  await studio.owner.call(accountRoutes.delete);
+
+  server.clock.advance({ days: 1 });
+  await server.runJobs();
+
+  expect(refundedAmounts()).toEqual([1500]);
 });
 
 test("an owner's deletion stops their members' renewals", async () => {

@@ -1,5 +1,6 @@
 import { authRoutes } from '@eightcount/contract/routes/auth';
 import { clientRoutes } from '@eightcount/contract/routes/clients';
+import { communityRoutes } from '@eightcount/contract/routes/community';
 import { doorRoutes } from '@eightcount/contract/routes/door';
 import { notificationRoutes } from '@eightcount/contract/routes/notifications';
 import { profileRoutes } from '@eightcount/contract/routes/profiles';
@@ -65,6 +66,9 @@ async function learnFrom(xenia, { id: studioId, owner: creator }) {
   const comment = await aComment(xenia, video, { text: 'Comment by Xenia' });
   await aComment(creator, video, { text: 'Thanks, Xenia', replyToId: comment.id });
   await report(creator, 'comment', comment, { note: 'Xenia is rude' });
+  const regretted = await aComment(xenia, video, { text: 'Insult by Xenia' });
+  await report(creator, 'comment', regretted, { note: 'Xenia again' });
+  await xenia.call(communityRoutes.removeComment, { params: { id: regretted.id } });
   await report(xenia, 'video', video, { note: 'Report by Xenia' });
 }
 

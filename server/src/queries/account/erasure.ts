@@ -1,7 +1,6 @@
 import type { NotificationKind } from '@eightcount/contract/schemas/notifications';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { StudioRow } from '../studios/studios';
 import { USER_REFERENCES } from './references';
 
 // Without their author, these have nothing left to say.
@@ -12,10 +11,10 @@ export async function deleteOpenInvitations(db: Database, email: string): Promis
 }
 
 /** Its name stays, for its dancers' past tickets. A studio may be its owner's home, so the pin is blurred to some km. */
-export async function blankStudio(db: Database, { id, closedAt }: StudioRow, now: Date): Promise<void> {
+export async function blankStudio(db: Database, id: string): Promise<void> {
   await db
     .updateTable('studios')
-    .set({ closedAt: closedAt ?? now, bio: '', address: '', pictureKey: null, payoutAccountId: null })
+    .set({ bio: '', address: '', pictureKey: null, payoutAccountId: null })
     .set({ lat: sql`round(lat::numeric, 1)`, lng: sql`round(lng::numeric, 1)` })
     .where('id', '=', id)
     .execute();
@@ -52,4 +51,12 @@ export async function deleteOwnRows(db: Database, userId: string): Promise<void>
   for (const { table, column } of USER_REFERENCES.filter(({ atDeletion }) => atDeletion === 'deleted')) {
     await sql`delete from ${sql.table(table)} where ${sql.ref(column)} = ${userId}`.execute(db);
   }
+}
+
+/** Nothing says any more whose these comments were, but the notes of their open reports may name the person. */
+export async function deleteReportsOnDeletedComments(db: Database): Promise<void> {
+  await sql`
+    delete from content_reports
+    where kind = 'comment' and reviewed_at is null and not exists (select from comments where id = target_id)
+  `.execute(db);
 }

@@ -1,13 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
 import { notHiddenFrom } from '../community/hidden';
 
-/** For a query on `users`. An owner counts as a teacher once they teach in public, or post under their own name. */
+/** For a query on `users`. Without the role, a public class or a video in one's own name makes a teacher. */
 export function isVisibleTeacher(viewerId: string): RawBuilder<boolean> {
   return sql<boolean>`(
-    users.roles && '{teacher,owner}' and users.deleted_at is null and users.display_name <> ''
+    users.deleted_at is null and users.display_name <> ''
     and (
       'teacher' = any(users.roles)
-      or (select true from sessions where teacher_id = users.id and is_public limit 1)
+      or (select true from sessions where teacher_id = users.id and is_public and status = 'scheduled' limit 1)
       or (select true from videos where creator_id = users.id and studio_id is null and status = 'ready' limit 1)
     )
     and ${notHiddenFrom(viewerId, 'users.id')}

@@ -8,7 +8,7 @@ create table comments (
   at_sec double precision,
   created_at timestamptz not null
 );
-create index on comments (video_id);
+create index on comments (video_id) include (id, author_id, parent_id);
 create index on comments (video_id, created_at, id) where parent_id is null;
 create index on comments (parent_id, created_at, id) where parent_id is not null;
 create index on comments (author_id);

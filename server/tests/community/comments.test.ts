@@ -1,24 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { communityRoutes } from '@eightcount/contract/routes/community';
-import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { aComment, commentsSeenBy } from '@eightcount/dev/tests/builders/community';
 import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { setServerTime } from '@eightcount/dev/tests/builders/server';
-import { aCreator, aReadyVideo } from '@eightcount/dev/tests/builders/videos';
+import { aCreator } from '@eightcount/dev/tests/builders/videos';
 import { startOfMinute } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
+import { aListedVideo, videoAs } from '../videos/listed';
 
 let creator, dancer, video;
 
 beforeEach(async () => {
   [creator, dancer] = await Promise.all([aCreator(), aPerson()]);
-  video = await aReadyVideo(creator);
+  video = await aListedVideo(creator);
 });
 
 const remove = (person, { id }) => person.call(communityRoutes.removeComment, { params: { id } });
 const repliesTo = async ({ id }) => (await dancer.call(communityRoutes.replies, { params: { id }, query: {} })).items;
-const commentCount = async () => (await dancer.call(videoRoutes.get, { params: { id: video.id } })).commentCount;
+const commentCount = async () => (await videoAs(dancer, video)).commentCount;
 const kindsToldTo = async (person) => (await notificationsOf(person)).map(({ kind }) => kind);
 
 test('a comment shows its moment, and no more of its author than name and picture', async () => {
@@ -97,7 +97,7 @@ test.each([
 });
 
 test('a reply to a comment on another video is refused', async () => {
-  const elsewhere = await aComment(dancer, await aReadyVideo(creator));
+  const elsewhere = await aComment(dancer, await aListedVideo(creator));
 
   await expect(aComment(dancer, video, { replyToId: elsewhere.id })).rejects.toMatchObject({ code: 'comment_gone' });
 });

@@ -6,16 +6,17 @@ import { aComment, block, commentsSeenBy, report } from '@eightcount/dev/tests/b
 import { notificationsOf, registerPhone } from '@eightcount/dev/tests/builders/notifications';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { setServerTime } from '@eightcount/dev/tests/builders/server';
-import { aCreator, aReadyVideo } from '@eightcount/dev/tests/builders/videos';
+import { aCreator } from '@eightcount/dev/tests/builders/videos';
 import { startOfHour } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
 import { server } from '../support/server';
+import { aListedVideo, videoAs } from '../videos/listed';
 
 let creator, dancer, other, video;
 
 beforeEach(async () => {
   [creator, dancer, other] = await Promise.all([aCreator(), aPerson(), aPerson({ displayName: 'Otto Other' })]);
-  video = await aReadyVideo(creator);
+  video = await aListedVideo(creator);
 });
 
 const feedOf = async (person) => (await person.call(videoRoutes.feed, { query: {} })).items.map(({ id }) => id);
@@ -83,6 +84,16 @@ test("a blocked person's replies aren't counted", async () => {
   await block(dancer, other);
 
   expect(await commentsSeenBy(dancer, video)).toMatchObject([{ replyCount: 0 }]);
+});
+
+test("a video's count leaves out a blocked person's comment, and the replies under it", async () => {
+  await aComment(creator, video, { replyToId: (await aComment(other, video)).id });
+  await aComment(creator, video, { replyToId: (await aComment(dancer, video)).id });
+  const countFor = async (viewer) => (await videoAs(viewer, video)).commentCount;
+
+  await block(dancer, other);
+
+  expect([await countFor(dancer), await countFor(creator)]).toEqual([2, 4]);
 });
 
 test('news of a comment leaves the list and the badge when its author is blocked', async () => {

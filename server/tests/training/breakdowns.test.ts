@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { trainingRoutes } from '@eightcount/contract/routes/training';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { aSection, breakdownsSeenBy, publishBreakdown, setCounts } from '@eightcount/dev/tests/builders/training';
-import { aCreator, aReadyVideo } from '@eightcount/dev/tests/builders/videos';
+import { aCreator } from '@eightcount/dev/tests/builders/videos';
 import { beforeEach, expect, test } from 'vitest';
+import { aListedVideo } from '../videos/listed';
 
 let creator, dancer, video;
 
 beforeEach(async () => {
   [creator, dancer] = await Promise.all([aCreator(), aPerson()]);
-  video = await aReadyVideo(creator, { durationSec: 4 });
+  video = await aListedVideo(creator, { durationSec: 4 });
 });
 
 const labelsOf = async (person) => (await breakdownsSeenBy(person, video)).own.sections.map(({ label }) => label);
@@ -23,7 +24,7 @@ test('sections come in the order of the video', async () => {
 
 test('a section belongs to one user and one video', async () => {
   await aSection(creator, video);
-  await aSection(dancer, await aReadyVideo(creator));
+  await aSection(dancer, await aListedVideo(creator));
 
   expect(await breakdownsSeenBy(dancer, video)).toEqual({
     own: { sections: [], counts: null },

@@ -9,7 +9,13 @@ let lastMs = 0;
 export async function aListedVideo(creator: { id: string }, fields = {}) {
   lastMs = Math.max(Date.now(), lastMs + 1);
   const id = randomUUID();
-  const defaults = { caption: '', styleIds: ['house'], status: 'processing', createdAt: new Date(lastMs) };
+  const defaults = {
+    caption: '',
+    durationSec: 2,
+    styleIds: ['house'],
+    status: 'processing',
+    createdAt: new Date(lastMs),
+  };
   await insertVideo(server.context.db, { id, creatorId: creator.id, ...defaults, ...fields });
   await updateVideo(server.context.db, id, { status: 'ready' });
   return { id };

@@ -79,7 +79,7 @@ test("a removed video's files are deleted", async () => {
 
 test("a removed video's comments and sections are deleted", async () => {
   const [teacher, dancer] = [await aCreator(), await aPerson()];
-  const video = await aListedVideo(teacher, { durationSec: 60 });
+  const video = await aListedVideo(teacher);
   await aComment(dancer, video);
   await aSection(dancer, video);
 

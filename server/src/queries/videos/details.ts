@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database';
-import { commentCount } from '../community/commentCount';
+import { commentCountFor } from '../community/commentCount';
 import { readSession, sessionJson, type SessionDetails, type SessionJson } from '../sessions/details';
 import { offeredSessionId } from './offers';
 import type { VideoPicks } from './picks';
@@ -39,7 +39,7 @@ export async function listVideoDetails(
       creators.display_name as creator_name, creators.avatar_key as creator_avatar_key,
       studios.name as studio_name, studios.picture_key as studio_picture_key,
       (select ${sessionJson} from sessions where sessions.id = ${offeredSessionId(now)}) as offered,
-      ${commentCount} as comment_count,
+      ${commentCountFor(viewerId)} as comment_count,
       ${viewerHas('likes', viewerId, sql`video_id = videos.id`)} as is_liked,
       ${viewerHas('saves', viewerId, sql`video_id = videos.id`)} as is_saved,
       ${viewerHas('follows', viewerId, sql`target_id = coalesce(videos.studio_id, videos.creator_id)`)} as is_following

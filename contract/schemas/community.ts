@@ -30,7 +30,7 @@ export const comment = z.object({
 });
 export type Comment = z.output<typeof comment>;
 
-export const contentKind = z.enum(['video', 'comment', 'profile']);
+const contentKind = z.enum(['video', 'comment', 'profile']);
 export type ContentKind = z.output<typeof contentKind>;
 
 export const reportReason = z.enum([

@@ -33,7 +33,7 @@ const sessionFilters = z
   .partial();
 export type SessionFilters = z.output<typeof sessionFilters>;
 
-export const areaQuery = circle.extend(sessionFilters.shape);
+const areaQuery = circle.extend(sessionFilters.shape);
 export type AreaQuery = z.output<typeof areaQuery>;
 export type AreaInput = z.input<typeof areaQuery>;
 

@@ -28,7 +28,7 @@ export const notificationKind = z.enum([
 export type NotificationKind = z.output<typeof notificationKind>;
 
 /** Ids and plain facts. Names are looked up when a notification is shown, so none outlives its account. */
-export const notificationPayload = z
+const notificationPayload = z
   .object({
     sessionId: z.string(),
     bookingId: z.string(),

@@ -7,22 +7,15 @@ import { person } from './users';
 
 export const MAX_CAPTION_LENGTH = 300;
 
-export const videoStatus = z.enum(['processing', 'ready', 'failed', 'removed']);
+const videoStatus = z.enum(['processing', 'ready', 'failed', 'removed']);
 export type VideoStatus = z.output<typeof videoStatus>;
 
 /** Each is an error code too, so the app has a sentence for it. */
-export const videoFailure = z.enum([
-  'not_a_video',
-  'video_cut_short',
-  'video_too_long',
-  'video_too_short',
-  'encoding_failed',
-]);
+const videoFailure = z.enum(['not_a_video', 'video_cut_short', 'video_too_long', 'video_too_short', 'encoding_failed']);
 export type VideoFailure = z.output<typeof videoFailure>;
 
 /** What a video's Book button leads to: its own session, or else the next one like it. */
-export const classOffer = z.object({ kind: z.enum(['linked', 'next']), session });
-export type ClassOffer = z.output<typeof classOffer>;
+const classOffer = z.object({ kind: z.enum(['linked', 'next']), session });
 
 export const video = z.object({
   id,
@@ -82,7 +75,7 @@ export const newVideo = z.object({
 });
 export type NewVideo = z.output<typeof newVideo>;
 
-export const feedScope = z.enum(['all', 'following']);
+const feedScope = z.enum(['all', 'following']);
 export type FeedScope = z.output<typeof feedScope>;
 
 export const feedQuery = pageQuery.extend({

@@ -56,8 +56,11 @@ test('only a video can be reported as not dance', async () => {
   });
 });
 
-test('nobody can report or block themselves', async () => {
+test('nobody can report their own video', async () => {
   await expect(report(creator, 'video', video)).rejects.toMatchObject({ code: 'own_content' });
+});
+
+test('nobody can block themselves', async () => {
   await expect(block(creator, { id: creator.id.toUpperCase() })).rejects.toMatchObject({ code: 'own_content' });
 });
 

@@ -14,7 +14,7 @@ export function selectTeachers(viewerId: string): RawBuilder<SummaryRow> {
 }
 
 /** The same for studios. */
-export function selectStudios(viewerId: string): RawBuilder<SummaryRow> {
+function selectStudios(viewerId: string): RawBuilder<SummaryRow> {
   return sql`select id, 'studio' as kind, name, picture_key, address from studios where ${isVisibleStudio(viewerId)}`;
 }
 

@@ -4,6 +4,7 @@ import { userRoutes } from '@eightcount/contract/routes/users';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { deleteTokens } from '../../src/queries/auth/tokens';
 import { server } from '../support/server';
 
 const onePersonOnTwoPhones = async () => [
@@ -73,13 +74,13 @@ test.each([
   expect(await closed).toBe('io server disconnect');
 });
 
-test("signing out just after a socket's token was checked closes that socket too", async () => {
+test('a socket whose token is revoked just after its handshake found it is closed', async () => {
   const ana = await aPerson();
   const executor = server.context.db.getExecutor();
   const spy = vi.spyOn(executor, 'executeQuery').mockImplementationOnce(async (tokenQuery) => {
     spy.mockRestore();
     const found = await executor.executeQuery(tokenQuery);
-    await ana.call(authRoutes.signOut);
+    await deleteTokens(server.context.db, ana.id);
     return found;
   });
 

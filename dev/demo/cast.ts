@@ -10,7 +10,7 @@ interface DemoTeacher extends Choreography {
   caption: string;
 }
 
-/** Made-up people. Each teacher posts one clip, linked to their first class. */
+/** Made-up people. Each teacher posts one clip, linked to their next class. */
 export const TEACHERS = {
   theo: {
     email: TEST_LOGINS.teacher,

@@ -2,25 +2,25 @@ import { randomUUID } from 'node:crypto';
 import { communityRoutes } from '@eightcount/contract/routes/community';
 import { profileRoutes } from '@eightcount/contract/routes/profiles';
 import { progressRoutes } from '@eightcount/contract/routes/progress';
-import { sessionRoutes } from '@eightcount/contract/routes/sessions';
 import { userRoutes } from '@eightcount/contract/routes/users';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { addLocalDays, mondayOf } from '@eightcount/contract/rules/localDates';
 import type { Session } from '@eightcount/contract/schemas/sessions';
 import type { UserChanges } from '@eightcount/contract/schemas/users';
 import { fromWallClock, toWallClock } from '@eightcount/server/src/core/time';
-import { addMinutes, roundToNearestMinutes } from 'date-fns';
 import { formWith } from '../apiClient';
 import { drawPortrait } from '../art/pictures';
 import { TEST_LOGINS } from '../logins';
 import { runRecurringJobs, type DevServer } from '../server/devServer';
 import { signUp, TIMEZONE, type Account } from './accounts';
-import { book, buyPlan, liveThrough, regularsOf } from './bookings';
+import { buyPlan } from './bookings';
 import { CROWD, TEACHERS, type TeacherName } from './cast';
 import { clipOf } from './clips';
-import { openStudio, type OpenStudio } from './studios';
+import { comingSessionsOf, fillComingSessions, scheduleOpenFloor, upsetNextWeek } from './comingWeeks';
+import { History } from './history';
+import { openStudio, scheduleOf, type OpenStudio } from './studios';
 import { STUDIOS } from './timetables';
-import { postVideo } from './videos';
+import { postVideo, relinkVideo } from './videos';
 
 export interface Demo {
   logins: Record<keyof typeof TEST_LOGINS, Account>;
@@ -44,46 +44,6 @@ async function joinAsTeacher(join: Join, name: TeacherName): Promise<[TeacherNam
   const teacher = await join(email, { displayName, bio, favStyles: styles, roles: ['dancer', 'teacher'] });
   await teacher.send(userRoutes.setPicture, {}, formWith(await drawPortrait(look)));
   return [name, teacher];
-}
-
-/** So that there is a door to try, whenever the demo is made. */
-async function scheduleOpenFloor({ id, owner }: OpenStudio): Promise<void> {
-  const soon = roundToNearestMinutes(addMinutes(new Date(), 50), { nearestTo: 15 });
-  await owner.call(sessionRoutes.create, {
-    params: { id },
-    body: {
-      title: 'Open Floor',
-      styleId: 'house',
-      level: 'open',
-      kind: 'event',
-      localStart: toWallClock(soon, TIMEZONE),
-      durationMin: 120,
-      capacity: 20,
-      priceCents: 500,
-      isPublic: true,
-      repeatsWeekly: false,
-    },
-  });
-}
-
-async function scheduleOf({ id, owner }: OpenStudio): Promise<Session[]> {
-  const query = { firstDay: '2000-01-01', lastDay: '2099-12-31', limit: 100 };
-  return (await owner.call(sessionRoutes.schedule, { params: { id }, query })).items;
-}
-
-const isComing = (session: Session): boolean => new Date(session.startsAt) > addMinutes(new Date(), 5);
-const isPast = (session: Session): boolean => new Date(session.startsAt) < new Date();
-
-async function fillComingSessions(studio: OpenStudio, dancer: Account, crowd: Account[]): Promise<void> {
-  const coming = (await scheduleOf(studio)).filter(isComing);
-  for (const [number, session] of coming.entries()) {
-    const regulars = number < 8 ? regularsOf(crowd, number) : [];
-    for (const each of session.kind === 'class' ? regulars : crowd) await book(each, session);
-  }
-  for (const title of ['Open Floor', 'Afro Sunday']) {
-    const session = coming.find((each) => each.title === title);
-    if (session) await book(dancer, session);
-  }
 }
 
 async function settleIn({ logins: { dancer, teacher }, studio, videoIds }: Demo): Promise<void> {
@@ -116,38 +76,38 @@ export async function seedDemo(server: DevServer, url: string): Promise<Demo> {
   const joined = await Promise.all(TEACHER_NAMES.map((name) => joinAsTeacher(join, name)));
   const teachers = Object.fromEntries(joined) as Record<TeacherName, Account>;
 
-  const setting = { teachers, firstMonday, specialsDay: addLocalDays(thisMonday, 12) };
+  const setting = { teachers, firstMonday, specialDays: [-2, 12].map((days) => addLocalDays(thisMonday, days)) };
   const [ours, ...others] = STUDIOS;
   const studio = await openStudio(ours, { ...setting, owner: await join(ours.owner.email, ours.owner) });
   for (const other of others)
     await openStudio(other, { ...setting, owner: await join(other.owner.email, other.owner) });
 
   for (const each of [dancer, ...crowd.slice(0, 3)]) await buyPlan(each, studio.packId);
-  await liveThrough((await scheduleOf(studio)).filter(isPast), studio.owner, [dancer, ...crowd], server.clock);
+  const history = new History(await scheduleOf(studio), studio.owner, [dancer, ...crowd], server.clock);
+  await history.playUntil(fromWallClock(`${addLocalDays(thisMonday, -7)}T09:00`, TIMEZONE));
+
+  // They are posted last week, so that those who booked from them have come to class since.
+  const videoIds: string[] = [];
+  for (const [index, name] of TEACHER_NAMES.toReversed().entries()) {
+    server.clock.advance({ hours: 1 });
+    videoIds.unshift(await postVideo(name, teachers[name], crowd.slice(index, 2 * index + 2)));
+  }
+  await history.playUntil(new Date());
+  server.clock.set(null);
   await runRecurringJobs(server);
 
   await buyPlan(dancer, studio.packId);
   for (const each of crowd.slice(3, 5)) await buyPlan(each, studio.membershipId);
   await scheduleOpenFloor(studio);
-
-  const videoIds: string[] = [];
-  for (const [index, name] of TEACHER_NAMES.toReversed().entries()) {
-    videoIds.unshift(await postVideo(name, teachers[name], crowd.slice(index, index + 3)));
-  }
+  await upsetNextWeek(studio, addLocalDays(thisMonday, 7), [dancer, ...crowd.slice(-3)]);
   await fillComingSessions(studio, dancer, crowd);
-  await crowd
-    .at(-1)
-    ?.call(communityRoutes.report, {
-      body: {
-        kind: 'video',
-        targetId: String(videoIds.at(-1)),
-        reason: 'not_dance',
-        note: 'Looks more like yoga to me.',
-      },
-    });
+  for (const [index, name] of TEACHER_NAMES.entries()) await relinkVideo(teachers[name], String(videoIds[index]));
+  await crowd.at(-1)?.call(communityRoutes.report, {
+    body: { kind: 'video', targetId: String(videoIds.at(-1)), reason: 'not_dance', note: 'Looks like yoga to me.' },
+  });
 
   const logins = { dancer, moderator, teacher: teachers.theo, owner: studio.owner };
-  const demo = { logins, crowd, studio, sessions: (await scheduleOf(studio)).filter(isComing), videoIds };
+  const demo = { logins, crowd, studio, sessions: await comingSessionsOf(studio), videoIds };
   await settleIn(demo);
   return demo;
 }

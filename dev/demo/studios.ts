@@ -2,7 +2,7 @@ import { planRoutes } from '@eightcount/contract/routes/plans';
 import { sessionRoutes } from '@eightcount/contract/routes/sessions';
 import { studioRoutes } from '@eightcount/contract/routes/studios';
 import { addLocalDays } from '@eightcount/contract/rules/localDates';
-import type { NewSession } from '@eightcount/contract/schemas/sessions';
+import type { NewSession, Session } from '@eightcount/contract/schemas/sessions';
 import type { Studio } from '@eightcount/contract/schemas/studios';
 import { formWith } from '../apiClient';
 import { drawClassPicture } from '../art/pictures';
@@ -20,7 +20,7 @@ interface Setting {
   owner: Account;
   teachers: Record<TeacherName, Account>;
   firstMonday: string;
-  specialsDay: string;
+  specialDays: string[];
 }
 
 async function hire(owner: Account, studioId: string, teacher: Account): Promise<void> {
@@ -29,7 +29,7 @@ async function hire(owner: Account, studioId: string, teacher: Account): Promise
 }
 
 async function fillSchedule(id: string, { rooms, specials, priceCents }: DemoStudio, setting: Setting): Promise<void> {
-  const { owner, teachers, firstMonday, specialsDay } = setting;
+  const { owner, teachers, firstMonday, specialDays } = setting;
   const schedule = (body: NewSession): Promise<unknown> => owner.call(sessionRoutes.create, { params: { id }, body });
 
   const names = new Set([...Object.values(rooms).flat(), ...specials].map(([, , , teacher]) => teacher));
@@ -58,17 +58,15 @@ async function fillSchedule(id: string, { rooms, specials, priceCents }: DemoStu
   const oneOff = { level: 'open', durationMin: 150, isPublic: true, repeatsWeekly: false } as const;
   for (const [title, styleId, kind, teacher, time, price] of specials) {
     const capacity = kind === 'workshop' ? 6 : 80;
-    await schedule({
-      ...oneOff,
-      title,
-      styleId,
-      kind,
-      capacity,
-      priceCents: price,
-      localStart: `${specialsDay}T${time}`,
-      teacherId: teachers[teacher].id,
-    });
+    const special = { ...oneOff, title, styleId, kind, capacity, priceCents: price, teacherId: teachers[teacher].id };
+    for (const day of specialDays) await schedule({ ...special, localStart: `${day}T${time}` });
   }
+}
+
+/** The first hundred sessions from a day on, which is more than ten weeks. */
+export async function scheduleOf({ id, owner }: OpenStudio, firstDay = '2000-01-01'): Promise<Session[]> {
+  const query = { firstDay, lastDay: '2099-12-31', limit: 100 };
+  return (await owner.call(sessionRoutes.schedule, { params: { id }, query })).items;
 }
 
 export async function openStudio(plan: DemoStudio, setting: Setting): Promise<OpenStudio> {

@@ -20,7 +20,7 @@ export interface DemoStudio {
   priceCents: number;
   /** Weekly classes by room. Monday is 1. */
   rooms: Record<string, Course[]>;
-  /** One-offs on next week's Saturday. */
+  /** One-offs on the Saturdays of last week and next week. */
   specials: Special[];
 }
 

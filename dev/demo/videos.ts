@@ -61,3 +61,9 @@ export async function postVideo(name: TeacherName, teacher: Account, fans: Accou
   });
   return id;
 }
+
+/** Links a video whose class is over to the next date, which its button already offers. */
+export async function relinkVideo(teacher: Account, id: string): Promise<void> {
+  const { offer } = await teacher.call(videoRoutes.get, { params: { id } });
+  await teacher.call(videoRoutes.update, { params: { id }, body: { sessionId: offer?.session.id } });
+}

@@ -4,6 +4,7 @@ import { sessionRoutes } from '@eightcount/contract/routes/sessions';
 import { studioRoutes } from '@eightcount/contract/routes/studios';
 import { addLocalWeeks } from '@eightcount/contract/rules/schedule';
 import { newSession } from '@eightcount/contract/schemas/sessions';
+import { studioFields } from '@eightcount/contract/schemas/studios';
 import { addMinutes } from 'date-fns';
 import type { Demo } from '../../demo/seed';
 import type { Hands, Scene } from '../scene';
@@ -36,6 +37,15 @@ export const studioScenes: Scene[] = [
       await type('Name or code', 'dollar');
       await shoot('studios-currency');
     },
+  },
+  {
+    name: 'first-steps',
+    as: 'teacher',
+    async link({ logins, studio }) {
+      const body = studioFields.parse({ ...studio, name: 'Spreewerk Dance' });
+      return linkPath('Dashboard', (await logins.teacher.call(studioRoutes.create, { body })).id);
+    },
+    play: ({ shoot }) => shoot('studios-first-steps'),
   },
   {
     name: 'dashboard',
@@ -83,7 +93,7 @@ export const studioScenes: Scene[] = [
       await tap('Next week');
       await shoot('studios-schedule-next');
       await page
-        .getByRole('button', { name: /^Mo\D+\d+/ })
+        .getByRole('button', { name: /^Fr\D+\d+/ })
         .first()
         .click();
       await shoot('studios-schedule-day');
@@ -98,8 +108,8 @@ export const studioScenes: Scene[] = [
     name: 'manage-session',
     as: 'owner',
     link: dashboard,
-    async play({ tap, shoot, demo }) {
-      await tap('Schedule', 'Next week', demo.sessions.find(({ repeatRuleId }) => repeatRuleId)?.title ?? '');
+    async play({ tap, shoot }) {
+      await tap('Schedule', 'Next week', 'House Foundations');
       await shoot('studios-manage');
       await tap('Edit details');
       await shoot('studios-edit-details');

@@ -38,7 +38,7 @@ export function DayHeading({ day, width, isToday, isClosed }: DayHeadingProps): 
   const format = useFormat();
 
   return (
-    <View className="items-center justify-center border-l border-panel py-1" style={{ width }}>
+    <View className="border-l border-panel py-1 pl-2" style={{ width }}>
       <Text variant="caption" color={isToday ? 'accent-text' : 'ink'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {format.day(day)}
       </Text>

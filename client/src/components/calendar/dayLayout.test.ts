@@ -63,7 +63,7 @@ test('every block is a 48 pt target', () => {
 
 test('two rooms keep their sides from hour to hour', () => {
   const inRoom = (roomName: string, minute: number): GridSession => ({ ...at(minute, 60), roomName });
-  const sessions = [inRoom('B', 600), inRoom('A', 600), inRoom('A', 660), inRoom('B', 660)];
+  const sessions = [inRoom('B', 600), inRoom('A', 615), inRoom('A', 675), inRoom('B', 690)];
 
   const leftSide = layOutDay(sessions).filter(({ lane }) => lane === 0);
 

@@ -31,10 +31,10 @@ export interface Column<Item> {
 
 // With these, the smallest block holds a word such as "Contemporary", and is a 48 pt target.
 export const HOUR_HEIGHT = 96;
-const LANE_WIDTH = 92;
+const LANE_WIDTH = 96;
 const SHORTEST_BLOCK_MIN = 30;
 
-// As many as fit the narrowest phone.
+// As many as a phone shows at once.
 const MAX_LANES = 3;
 const CROWD_BLOCK_MIN = 60;
 const USUAL_HOURS = { first: 8, last: 23 };
@@ -53,11 +53,6 @@ function stretchOf<Item extends GridSession>(session: Item): Stretch<Item> {
   return { sessions: [session], start, end: start + Math.max(session.durationMin, SHORTEST_BLOCK_MIN) };
 }
 
-/** So that two rooms keep their sides from hour to hour. */
-function byStartThenRoom(a: Stretch<GridSession>, b: Stretch<GridSession>): number {
-  return a.start - b.start || (a.sessions[0].roomName ?? '').localeCompare(b.sessions[0].roomName ?? '');
-}
-
 /** Splits a day wherever nothing is going on. */
 function toClusters<Item>(stretches: Stretch<Item>[]): Stretch<Item>[][] {
   const clusters: Stretch<Item>[][] = [];
@@ -70,15 +65,21 @@ function toClusters<Item>(stretches: Stretch<Item>[]): Stretch<Item>[][] {
   return clusters;
 }
 
-function sideBySide<Item>(cluster: Stretch<Item>[]): Block<Item>[] {
-  const laneEnds: number[] = [];
-  const placed = cluster.map((stretch) => {
-    const freeLane = laneEnds.findIndex((end) => end <= stretch.start);
-    const lane = freeLane === -1 ? laneEnds.length : freeLane;
-    laneEnds[lane] = stretch.end;
-    return { ...stretch, lane };
-  });
-  return placed.map((block) => ({ ...block, laneCount: laneEnds.length }));
+/** Room by room, so that two rooms keep their sides from hour to hour. */
+function sideBySide<Item extends GridSession>(cluster: Stretch<Item>[]): Block<Item>[] {
+  const roomOf = ({ sessions }: Stretch<Item>): string => sessions[0].roomName ?? '';
+  const lanes: Stretch<Item>[][] = [];
+
+  for (const room of [...new Set(cluster.map(roomOf))].sort()) {
+    for (const stretch of cluster.filter((each) => roomOf(each) === room)) {
+      const free = lanes.find((lane) => lane.every(({ start, end }) => end <= stretch.start || start >= stretch.end));
+      if (free) free.push(stretch);
+      else lanes.push([stretch]);
+    }
+  }
+  return lanes
+    .flatMap((stretches, lane) => stretches.map((stretch) => ({ ...stretch, lane, laneCount: lanes.length })))
+    .sort((a, b) => a.start - b.start);
 }
 
 /** One block for all that start within an hour of its first. */
@@ -96,7 +97,7 @@ function collapsed<Item>(cluster: Stretch<Item>[]): Block<Item>[] {
 
 /** Places one day's sessions so that no block covers another. */
 export function layOutDay<Item extends GridSession>(sessions: Item[]): Block<Item>[] {
-  const stretches = sessions.map(stretchOf).sort(byStartThenRoom);
+  const stretches = sessions.map(stretchOf).sort((a, b) => a.start - b.start);
   return toClusters(stretches).flatMap((cluster) => {
     const blocks = sideBySide(cluster);
     return blocks.some(({ lane }) => lane >= MAX_LANES) ? collapsed(cluster) : blocks;

@@ -16,9 +16,15 @@ function NoCamera({ isBlocked, askAgain }: { isBlocked: boolean; askAgain(): voi
     : { label: t('camera.allow'), onPress: askAgain };
 
   return (
-    <ScrollView contentContainerClassName="grow">
-      <EmptyState icon="camera-off-outline" text={t(isBlocked ? 'camera.blocked' : 'camera.denied')} action={action} />
-      {isBlocked && <Button kind="link" label={t('common:retry')} onPress={askAgain} />}
+    <ScrollView contentContainerClassName="grow justify-center">
+      <View>
+        <EmptyState
+          icon="camera-off-outline"
+          text={t(isBlocked ? 'camera.blocked' : 'camera.denied')}
+          action={action}
+        />
+        {isBlocked && <Button kind="link" label={t('common:retry')} onPress={askAgain} />}
+      </View>
     </ScrollView>
   );
 }

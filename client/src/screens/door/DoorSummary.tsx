@@ -31,7 +31,7 @@ export function DoorSummary({ roster: { session, items }, badges }: { roster: Ro
         <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        {booked > 0 && <Text variant="label">{t('roster.checkedIn', { attended, booked })}</Text>}
+        <Text variant="label">{booked > 0 ? t('roster.checkedIn', { attended, booked }) : t('roster.noTickets')}</Text>
         {badges}
       </View>
       {booked > 0 && <Meter share={attended / booked} tone="done" />}

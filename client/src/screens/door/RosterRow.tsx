@@ -59,8 +59,8 @@ export function RosterRow({ entry, place, isListOpen }: Props): ReactNode {
       className="mb-2 min-h-16 flex-row items-center gap-3 rounded-2xl bg-card px-3 py-2 active:opacity-60"
     >
       <Avatar name={name} url={entry.dancer.avatarUrl} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Text variant="strong" numberOfLines={2} className="shrink">
             {name}
           </Text>

@@ -30,12 +30,14 @@ function LoadedRoster({ roster, refresh }: { roster: Roster; refresh(): Promise<
           onPress={() => navigate('MessageAttendees', params)}
         />
       )}
-      {isOwner && (
+      {isOwner ? (
         <IconButton
           icon="cog-outline"
           label={t('sessions:manage.title')}
           onPress={() => navigate('ManageSession', params, { pop: true })}
         />
+      ) : (
+        <IconButton icon="eye-outline" label={t('sessions:manage.view')} onPress={() => navigate('Session', params)} />
       )}
     </>
   );

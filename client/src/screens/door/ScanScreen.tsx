@@ -31,7 +31,7 @@ export function ScanScreen({ route: { params }, navigation }: ScreenProps<'Scan'
 
   return (
     <Screen title={t('scan.title')} footer={footer} scrolls={false}>
-      <View className="flex-1 gap-3 px-4 pb-3">
+      <View className="flex-1 gap-3 px-4 pb-3 pt-2">
         {roster && <DoorSummary roster={roster} />}
         <DoorCamera onCode={scanner.onCode}>
           {result ? (

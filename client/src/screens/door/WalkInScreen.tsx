@@ -40,7 +40,7 @@ function ClientPicker({ roster: { session, items } }: { roster: Roster }): React
 
   return (
     <Screen title={t('walkIn.title')} scrolls={false}>
-      <View className="px-4 pb-2">
+      <View className="px-4 py-2">
         <SearchBox label={t('clients:search')} value={typed} onChangeText={setTyped} />
       </View>
       <PagedList

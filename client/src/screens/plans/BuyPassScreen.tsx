@@ -1,6 +1,6 @@
 import { blocksPurchaseOf } from '@eightcount/contract/rules/passes';
 import type { Plan } from '@eightcount/contract/schemas/plans';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureNotice, Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
@@ -20,14 +20,12 @@ export function BuyPassScreen({ navigation, route }: ScreenProps<'BuyPass'>): Re
   const held = useSubscriptions(studioId).data?.items;
   const onSale = usePlansOnSale();
   const [chosenId, setChosenId] = useState(planId);
-  const [bought, setBought] = useState<Plan>();
 
-  // A toast that is shown while the sheet is still open would close with it.
-  useEffect(() => {
-    if (!bought) return;
-    showToast({ title: t('bought', { name: bought.name }) });
+  function finish({ name }: Plan): void {
+    setChosenId(undefined);
+    showToast({ title: t('bought', { name }) });
     navigation.goBack();
-  }, [bought, navigation, t]);
+  }
 
   function obstacleTo(plan: Plan): string | null {
     if (held?.some((pass) => blocksPurchaseOf(pass, plan.id))) return t('held');
@@ -52,9 +50,7 @@ export function BuyPassScreen({ navigation, route }: ScreenProps<'BuyPass'>): Re
           />
         )}
       </PlanList>
-      {chosen && !bought && (
-        <PurchaseSheet plan={chosen} onClose={() => setChosenId(undefined)} onBought={() => setBought(chosen)} />
-      )}
+      {chosen && <PurchaseSheet plan={chosen} onClose={() => setChosenId(undefined)} onBought={() => finish(chosen)} />}
     </Screen>
   );
 }

@@ -24,6 +24,7 @@ import type { ScreenProps } from '../../routes/params';
 import { SessionRow } from '../sessions/SessionRow';
 import { DashboardMenu } from './DashboardMenu';
 import { FirstSteps } from './FirstSteps';
+import { isDoorOpen } from './isDoorOpen';
 import { ScanButton } from './ScanButton';
 
 function LiveSessionRow({ session, onChange }: { session: Session; onChange(): void }): ReactNode {
@@ -37,13 +38,14 @@ function Dashboard({ studio }: { studio: Studio }): ReactNode {
   const { t } = useTranslation(['studios', 'sessions']);
   const format = useFormat();
   const { navigate } = useNavigation();
-  const day = dateOf(wallClock(useNow(60_000), utcOffsetMin));
+  const now = useNow(60_000);
+  const day = dateOf(wallClock(now, utcOffsetMin));
   // Around midnight, the door is open for a session of yesterday or tomorrow.
   const schedule = useSchedule(studioId, { firstDay: addLocalDays(day, -1), lastDay: addLocalDays(day, 1) });
   const isNew = useHasNoClients(studioId);
 
   function renderToday(sessions: Session[]): ReactNode {
-    const ofToday = sessions.filter((session) => dateOf(localStartOf(session)) === day);
+    const ofToday = sessions.filter((session) => dateOf(localStartOf(session)) === day || isDoorOpen(session, now));
     return (
       <MenuGroup>
         {ofToday.map((session) => (

@@ -1,4 +1,4 @@
-import { DOOR_OPENS_BEFORE_MIN, whyScanningIsClosed } from '@eightcount/contract/rules/checkIn';
+import { DOOR_OPENS_BEFORE_MIN } from '@eightcount/contract/rules/checkIn';
 import type { Session } from '@eightcount/contract/schemas/sessions';
 import { useNavigation } from '@react-navigation/native';
 import { differenceInMinutes } from 'date-fns';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { showToast } from '../../core/toast';
 import { SessionSheet } from '../sessions/SessionSheet';
+import { isDoorOpen } from './isDoorOpen';
 
 /** Leads to the session whose door is open. If several are, it asks, with the one that starts nearest to now first. */
 export function ScanButton({ sessions }: { sessions?: Session[] }): ReactNode {
@@ -20,11 +21,7 @@ export function ScanButton({ sessions }: { sessions?: Session[] }): ReactNode {
     const now = new Date();
     const distance = ({ startsAt }: Session): number => Math.abs(differenceInMinutes(startsAt, now));
     const open = (sessions ?? [])
-      .filter(({ status }) => status === 'scheduled')
-      .filter(
-        ({ startsAt, durationMin }) =>
-          !whyScanningIsClosed({ startsAt: new Date(startsAt), durationMin }, 'owner', now),
-      )
+      .filter((session) => isDoorOpen(session, now))
       .sort((a, b) => distance(a) - distance(b));
 
     if (open.length > 1) setChoices(open);

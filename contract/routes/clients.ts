@@ -17,6 +17,7 @@ export const clientRefusals = {
   pass_ended: 409,
   pass_unlimited: 409,
   pass_was_bought: 409,
+  saved_differently: 409,
   too_few_credits: 409,
   too_many_credits: 409,
 } as const;
@@ -63,7 +64,7 @@ export const clientRoutes = {
   grantToClient: {
     method: 'POST',
     path: '/studios/:id/clients/:userId/passes',
-    summary: 'Grants a client a pass',
+    summary: 'Grants a client a pass. The same id again adds nothing',
     access: 'studioOwner',
     params: clientParams,
     body: newClientPass,
@@ -89,7 +90,7 @@ export const clientRoutes = {
   adjustCredits: {
     method: 'POST',
     path: '/studios/:id/passes/:passId/credits',
-    summary: 'Adds or takes credits, for a reason that is kept',
+    summary: 'Adds or takes credits, for a reason that is kept. The same id again changes nothing',
     access: 'studioOwner',
     params: passParams,
     body: creditAdjustment,
@@ -115,7 +116,7 @@ export const clientRoutes = {
   grantToAddress: {
     method: 'POST',
     path: '/studios/:id/grants',
-    summary: 'Grants a pass to an e-mail address, where it waits to be accepted',
+    summary: 'Grants a pass to an e-mail address, where it waits to be accepted. The same id again adds nothing',
     access: 'studioOwner',
     params: idParams,
     body: newGrant,

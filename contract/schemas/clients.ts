@@ -34,7 +34,11 @@ export type Visit = z.output<typeof visit>;
 
 const reason = text(200).min(1);
 
+/** The phone makes it, so that saving again after a lost reply adds nothing. */
+const saveId = id.optional();
+
 export const newClientPass = z.object({
+  id: saveId,
   kind: planKind,
   name: passName,
   credits: creditCount.nullable(),
@@ -48,6 +52,7 @@ export const newGrant = newClientPass.extend({ email, clientName: text(100).min(
 export type NewGrant = z.output<typeof newGrant>;
 
 export const creditAdjustment = z.object({
+  id: saveId,
   delta: z
     .int()
     .min(-MAX_CREDITS)

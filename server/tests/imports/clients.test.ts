@@ -1,6 +1,6 @@
 import { clientRoutes } from '@eightcount/contract/routes/clients';
 import { importRoutes } from '@eightcount/contract/routes/imports';
-import { acceptGrant } from '@eightcount/dev/tests/builders/clients';
+import { acceptGrant, grantToAddress } from '@eightcount/dev/tests/builders/clients';
 import { aClientList, importFile } from '@eightcount/dev/tests/builders/imports';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { creditsLeft } from '@eightcount/dev/tests/builders/plans';
@@ -99,6 +99,20 @@ test('clients with nothing left are marked, and get no pass', async () => {
 
   expect(rows.map(({ status }) => status)).toEqual(['used_up', 'expired']);
   expect(await waitingPasses()).toEqual([]);
+});
+
+test('a pass that was granted by hand doesn’t count as imported', async () => {
+  await grantToAddress(studio, 'ada@example.com');
+
+  expect(await importLines('Ada,ada@example.com,4,2099-01-31')).toMatchObject({ rows: [{ status: 'new' }] });
+});
+
+test('20,000 rows are saved at once', async () => {
+  const lines = Array.from({ length: 20_000 }, (_, index) => `Ada \\ ${index},${index}@example.com,4,2099-01-31`);
+
+  await importFile(studio, 'clients', aClientList(lines.join('\n')));
+
+  expect(await server.context.db.selectFrom('passGrants').select('id').execute()).toHaveLength(20_000);
 });
 
 test('more than 20,000 rows are refused', async () => {

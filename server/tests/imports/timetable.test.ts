@@ -91,6 +91,14 @@ test('every problem is listed with its line and cause', async () => {
   ]);
 });
 
+test('more than 1,000 classes are refused, naming the limit', async () => {
+  await expect(importLines(...Array(1001).fill(KRUMP))).rejects.toMatchObject({
+    status: 413,
+    code: 'too_many_rows',
+    details: { limit: 1000 },
+  });
+});
+
 test("a missing column is named in the owner's language", async () => {
   studio = await aStudio({ owner: await aPerson({ language: 'de' }) });
 

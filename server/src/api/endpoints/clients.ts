@@ -1,12 +1,11 @@
 import { clientRoutes } from '@eightcount/contract/routes/clients';
 import { getClient, listClients, listVisits } from '../../controllers/clients/clients';
-import { grantToAddress, listWaitingGrants, withdrawGrant } from '../../controllers/clients/grants';
-import { acceptGrant, declineGrant, listOfferedGrants } from '../../controllers/clients/offers';
+import { grantToAddress, grantToClient, listWaitingGrants, withdrawGrant } from '../../controllers/clients/grants';
+import { acceptGrant, declineGrant, listOfferedGrants } from '../../controllers/clients/ownGrants';
 import {
   adjustCredits,
   endGrantedPass,
   getStudioPass,
-  grantToClient,
   listClientPasses,
   listStudioPassCredits,
 } from '../../controllers/clients/passes';

@@ -1,19 +1,18 @@
-import type { CreditAdjustment, NewClientPass } from '@eightcount/contract/schemas/clients';
+import { randomUUID } from 'node:crypto';
+import type { CreditAdjustment } from '@eightcount/contract/schemas/clients';
 import type { Page, PageQuery } from '@eightcount/contract/schemas/common';
 import { MAX_CREDITS, type CreditEntry, type Pass, type PassesQuery } from '@eightcount/contract/schemas/plans';
 import type { Context } from '../../core/context';
-import { orNotFound, Refusal } from '../../core/refusal';
+import { Refusal } from '../../core/refusal';
 import { inTransaction, type Transaction } from '../../core/transaction';
 import { findPassDetails } from '../../queries/plans/details';
 import { lockPass, type SubscriptionRow } from '../../queries/plans/passes';
-import { findStudio } from '../../queries/studios/studios';
-import { notify } from '../notifications/notify';
 import { changeCredits } from '../plans/credits';
-import { endPasses, issuePass } from '../plans/lifecycle';
+import { endPasses } from '../plans/lifecycle';
 import { presentPass } from '../plans/present';
 import { pageOfCredits, pageOfPasses } from '../plans/read';
 import { requireClient } from './clients';
-import { endOfGrant } from './grants';
+import { isSavedAlready } from './repeats';
 
 async function lockStudioPass({ db }: Transaction, studioId: string, passId: string): Promise<SubscriptionRow> {
   const pass = await lockPass(db, passId);
@@ -47,44 +46,24 @@ export async function listStudioPassCredits(
   return pageOfCredits(context, pass.id, query);
 }
 
-export function grantToClient(
-  context: Context,
-  studioId: string,
-  userId: string,
-  { endsOn, reason, ...terms }: NewClientPass,
-): Promise<Pass> {
-  return inTransaction(context, async (tx) => {
-    await requireClient(tx, studioId, userId);
-    const { timezone } = orNotFound(await findStudio(tx.db, studioId));
-    const periodEnd = endOfGrant(endsOn, timezone, tx.clock.now());
-
-    const subscriptionId = await issuePass(tx, {
-      ...terms,
-      userId,
-      studioId,
-      source: 'grant',
-      note: reason,
-      periodEnd,
-    });
-    await notify(tx, [{ userId, kind: 'pass_granted', payload: { studioId, subscriptionId } }]);
-    return getStudioPass(tx, studioId, subscriptionId);
-  });
-}
-
 export function adjustCredits(
   context: Context,
   studioId: string,
   passId: string,
-  { delta, reason }: CreditAdjustment,
+  { id = randomUUID(), delta, reason }: CreditAdjustment,
 ): Promise<Pass> {
+  const change = { id, subscriptionId: passId, delta, reason: 'adjustment', note: reason } as const;
+
   return inTransaction(context, async (tx) => {
+    if (await isSavedAlready(tx, change)) return getStudioPass(tx, studioId, passId);
+
     const { status, creditsLeft } = await lockStudioPass(tx, studioId, passId);
     if (status === 'ended') throw new Refusal('pass_ended');
     if (creditsLeft === null) throw new Refusal('pass_unlimited');
     if (creditsLeft + delta < 0) throw new Refusal('too_few_credits', { creditsLeft });
     if (delta > 0 && creditsLeft + delta > MAX_CREDITS) throw new Refusal('too_many_credits', { max: MAX_CREDITS });
 
-    await changeCredits(tx, [{ subscriptionId: passId, delta, reason: 'adjustment', note: reason }]);
+    await changeCredits(tx, [change]);
     return getStudioPass(tx, studioId, passId);
   });
 }

@@ -1,7 +1,7 @@
 import type { ImportedClient, ImportResult } from '@eightcount/contract/schemas/imports';
 import type { Context } from '../../core/context';
 import { listImportedEmails } from '../../queries/clients/grants';
-import { grantPasses, type Grant } from '../clients/grants';
+import { grantImportedPasses, type ImportedPass } from '../clients/grants';
 import { todayAt } from '../sessions/checks';
 import { readClients, type ClientRow } from './reading/clients';
 import { runImport, type ImportRequest } from './run';
@@ -25,21 +25,12 @@ export function importClients(context: Context, request: ImportRequest): Promise
 
     const pack = { kind: 'pack', name: t('packName') } as const;
     const membership = { kind: 'membership', name: t('membershipName') } as const;
-    const grants = rows.flatMap(({ status, name, email, credits, validUntil }): Grant[] => {
+    const passes = rows.flatMap(({ status, name, email, credits, validUntil }): ImportedPass[] => {
       if (status !== 'new' || validUntil === null) return [];
-      return [
-        {
-          ...(credits === null ? membership : pack),
-          clientName: name,
-          email,
-          credits,
-          endsOn: validUntil,
-          isImported: true,
-        },
-      ];
+      return [{ ...(credits === null ? membership : pack), clientName: name, email, credits, endsOn: validUntil }];
     });
 
-    await grantPasses(tx, studio.id, grants);
+    await grantImportedPasses(tx, studio, passes);
     return { rows, problems: reading.problems };
   });
 }

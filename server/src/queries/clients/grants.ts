@@ -7,25 +7,19 @@ import { STUDIO_COLUMNS } from '../plans/details';
 import { anyContains } from './matches';
 
 export type GrantRow = Row<'passGrants'>;
-type TypedGrant = Omit<GrantRow, 'id' | 'studioId' | 'acceptedBy' | 'isDeclined' | 'createdAt'>;
+export type TypedGrant = Omit<GrantRow, 'studioId' | 'acceptedBy' | 'isDeclined' | 'createdAt'>;
 
 /** One statement with three parameters, however many grants there are. */
-export async function insertGrants(
-  db: Database,
-  studioId: string,
-  grants: TypedGrant[],
-  now: Date,
-): Promise<GrantRow[]> {
-  const { rows } = await sql<GrantRow>`
-    insert into pass_grants (studio_id, created_at, email, client_name, kind, name, credits, period_end, note, is_imported)
+export async function insertGrants(db: Database, studioId: string, grants: TypedGrant[], now: Date): Promise<void> {
+  await sql`
+    insert into pass_grants
+      (studio_id, created_at, id, email, client_name, kind, name, credits, period_end, note, is_imported)
     select ${studioId}::uuid, ${now}::timestamptz, typed.*
     from json_to_recordset(${JSON.stringify(grants)}) as typed (
-      email text, "clientName" text, kind text, name text, credits int, "periodEnd" timestamptz, note text,
+      id uuid, email text, "clientName" text, kind text, name text, credits int, "periodEnd" timestamptz, note text,
       "isImported" boolean
     )
-    returning *
   `.execute(db);
-  return rows;
 }
 
 export function listAccountsAt(db: Database, emails: string[]): Promise<{ id: string }[]> {

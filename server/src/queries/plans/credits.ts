@@ -5,6 +5,7 @@ import type { Row } from '../../core/tables';
 import type { Paging } from '../pagedBy';
 
 export interface CreditChange {
+  id?: string;
   subscriptionId: string;
   delta: number;
   reason: CreditReason;
@@ -18,12 +19,13 @@ export async function applyCreditChanges(db: Database, changes: CreditChange[], 
 
   await sql`
     with written as (
-      insert into credit_changes (subscription_id, delta, reason, booking_id, note, created_at)
-      select change.subscription_id, delta, reason, booking_id, change.note, ${now}::timestamptz
+      insert into credit_changes (id, subscription_id, delta, reason, booking_id, note, created_at)
+      select coalesce(change.id, gen_random_uuid()), subscription_id, delta, reason, booking_id, change.note,
+        ${now}::timestamptz
       from unnest(
-        ${column('subscriptionId')}::uuid[], ${column('delta')}::int[], ${column('reason')}::text[],
-        ${column('bookingId')}::uuid[], ${column('note')}::text[]
-      ) with ordinality as change (subscription_id, delta, reason, booking_id, note, place)
+        ${column('id')}::uuid[], ${column('subscriptionId')}::uuid[], ${column('delta')}::int[],
+        ${column('reason')}::text[], ${column('bookingId')}::uuid[], ${column('note')}::text[]
+      ) with ordinality as change (id, subscription_id, delta, reason, booking_id, note, place)
       join subscriptions on subscriptions.id = change.subscription_id
       where subscriptions.credits_left is not null
       order by place
@@ -33,6 +35,10 @@ export async function applyCreditChanges(db: Database, changes: CreditChange[], 
     from (select subscription_id, sum(delta) as delta from written group by subscription_id) as total
     where subscriptions.id = total.subscription_id
   `.execute(db);
+}
+
+export function findCreditChange(db: Database, id: string): Promise<Row<'creditChanges'> | undefined> {
+  return db.selectFrom('creditChanges').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
 /** Newest first. */

@@ -6,6 +6,7 @@ import {
   namedCurrency,
   newInvitation,
   newStudio,
+  ownStudio,
   room,
   roomFields,
   studio,
@@ -36,7 +37,7 @@ export const studioRoutes = {
     summary: 'Opens a studio',
     access: 'signedIn',
     body: newStudio,
-    reply: studio,
+    reply: ownStudio,
   },
   get: {
     method: 'GET',
@@ -51,7 +52,7 @@ export const studioRoutes = {
     path: '/me/studios',
     summary: 'The studios that the caller owns',
     access: 'signedIn',
-    reply: pageOf(studio),
+    reply: pageOf(ownStudio),
   },
   update: {
     method: 'PATCH',
@@ -60,7 +61,7 @@ export const studioRoutes = {
     access: 'studioOwner',
     params: idParams,
     body: studioChanges,
-    reply: studio,
+    reply: ownStudio,
   },
   setPicture: {
     method: 'POST',
@@ -69,7 +70,7 @@ export const studioRoutes = {
     access: 'studioOwner',
     params: idParams,
     upload: PICTURE_UPLOAD,
-    reply: studio,
+    reply: ownStudio,
   },
   removePicture: {
     method: 'DELETE',
@@ -77,7 +78,7 @@ export const studioRoutes = {
     summary: "Removes a studio's picture",
     access: 'studioOwner',
     params: idParams,
-    reply: studio,
+    reply: ownStudio,
   },
   currencies: {
     method: 'GET',

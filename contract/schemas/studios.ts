@@ -24,6 +24,10 @@ export const studio = studioSummary.extend({
 });
 export type Studio = z.output<typeof studio>;
 
+/** As its owner sees it. The payout account is a billing adapter's to set. */
+export const ownStudio = studio.extend({ payoutAccountId: z.string().nullable() });
+export type OwnStudio = z.output<typeof ownStudio>;
+
 export const DEFAULT_CANCEL_WINDOW_HOURS = 12;
 
 export const studioFields = z.object({
@@ -60,6 +64,8 @@ const teacherStatus = z.enum(['invited', 'active']);
 /** As the studio sees it: the address that it typed while invited, and the teacher once they accept. */
 export const studioTeacher = z.object({
   id,
+  studioId: id,
+  teacherId: id.nullable(),
   status: teacherStatus,
   email: z.string().nullable(),
   teacher: person.nullable(),

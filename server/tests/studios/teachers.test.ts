@@ -13,7 +13,8 @@ import {
   scheduleOf,
 } from '@eightcount/dev/tests/builders/studios';
 import { addWeeks } from 'date-fns';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { AddressRejected } from '../../src/ports/mail';
 import { server } from '../support/server';
 
 const ANA = 'ana@example.com';
@@ -44,7 +45,15 @@ test('an invitation shows the studio only what it typed, though the address has 
   const reply = await invite(studio, ANA);
   await server.runJobs();
 
-  expect(reply).toEqual({ id: reply.id, status: 'invited', email: ANA, teacher: null, canCheckIn: false });
+  expect(reply).toEqual({
+    id: reply.id,
+    studioId: studio.id,
+    teacherId: null,
+    status: 'invited',
+    email: ANA,
+    teacher: null,
+    canCheckIn: false,
+  });
   expect(await teachers()).toEqual([reply]);
 });
 
@@ -83,17 +92,38 @@ test('inviting an address twice mails it once', async () => {
   expect(await mailsTo(ANA)).toMatchObject([{ subject: 'Studio Nord invites you to teach' }]);
 });
 
-test('after a mail outage, the invitee has one mail in their language and one notification', async () => {
-  const ana = await aPerson({ email: ANA, language: 'de' });
+test('an invitation is mailed in the invitee’s language', async () => {
+  await aPerson({ email: ANA, language: 'de' });
+
+  await invite(studio, ANA);
+  await server.runJobs();
+
+  expect(await mailsTo(ANA)).toMatchObject([{ subject: 'Studio Nord lädt dich zum Unterrichten ein' }]);
+});
+
+test('after a mail outage of two days, the invitee has one mail and one notification', async () => {
+  const ana = await aPerson({ email: ANA });
   await setOutages('mail');
   await invite(studio, ANA);
   await server.runJobs();
 
+  server.clock.advance({ days: 2 });
   await setOutages();
   await server.runJobs();
 
-  expect(await mailsTo(ANA)).toMatchObject([{ subject: 'Studio Nord lädt dich zum Unterrichten ein' }]);
+  expect(await mailsTo(ANA)).toHaveLength(1);
   expect(await notificationsOf(ana, 'teacher_invited')).toHaveLength(1);
+});
+
+test('an invitation to an address that is rejected for good is not tried again', async () => {
+  await invite(studio, ANA);
+  const send = vi.spyOn(server.context.mail, 'send').mockRejectedValueOnce(new AddressRejected());
+  await server.runJobs();
+  send.mockRestore();
+
+  await server.runJobs();
+
+  expect(await mailsTo(ANA)).toEqual([]);
 });
 
 test('an owner can’t pester an address by withdrawing and inviting again', async () => {

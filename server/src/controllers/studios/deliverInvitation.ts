@@ -1,15 +1,12 @@
-import { differenceInHours } from 'date-fns';
 import type { Context } from '../../core/context';
 import { defineQueue } from '../../core/queue';
 import { inTransaction } from '../../core/transaction';
 import { invitationMail } from '../../mail/invitationMail';
+import { AddressRejected } from '../../ports/mail';
 import { findInvitation, updateInvitation } from '../../queries/studios/invitations';
 import { findStudio } from '../../queries/studios/studios';
 import { findUserByEmail, getUser } from '../../queries/users/users';
 import { notify } from '../notifications/notify';
-
-// A mistyped address would otherwise be tried for as long as the queue keeps a job.
-const GIVE_UP_AFTER_HOURS = 6;
 
 export const invitationQueue = defineQueue<{ invitationId: string }>('deliver-invitation', { batchSize: 10 });
 
@@ -28,8 +25,14 @@ export async function deliverInvitation(context: Context, { invitationId }: { in
     });
   }
 
-  if (invitation.mailedAt || differenceInHours(clock.now(), invitation.createdAt) >= GIVE_UP_AFTER_HOURS) return;
+  if (invitation.mailedAt) return;
   const { language } = invitee ?? (await getUser(db, studio.ownerId));
-  await mail.send(invitationMail(invitation.email, language, studio.name));
-  await updateInvitation(db, invitationId, { mailedAt: clock.now() });
+  try {
+    await mail.send(invitationMail(invitation.email, language, studio.name));
+    await updateInvitation(db, invitationId, { mailedAt: clock.now() });
+  } catch (err) {
+    // No retry will help a mistyped address.
+    if (!(err instanceof AddressRejected)) throw err;
+    context.log.warn({ err }, 'invitation mail rejected');
+  }
 }

@@ -1,4 +1,4 @@
-import type { Invitation, Studio, StudioSummary, StudioTeacher } from '@eightcount/contract/schemas/studios';
+import type { Invitation, OwnStudio, Studio, StudioSummary, StudioTeacher } from '@eightcount/contract/schemas/studios';
 import type { Context } from '../../core/context';
 import { mediaUrl } from '../../core/mediaLinks';
 import { utcOffsetMin } from '../../core/time';
@@ -33,12 +33,17 @@ export function presentStudio(context: Context, row: StudioRow): Studio {
   };
 }
 
+export function presentOwnStudio(context: Context, row: StudioRow): OwnStudio {
+  return { ...presentStudio(context, row), payoutAccountId: row.payoutAccountId };
+}
+
 export function presentStudioTeacher(context: Context, row: InvitationWithTeacher): StudioTeacher {
-  const { id, status, teacherId, displayName, avatarKey, canCheckIn } = row;
-  if (teacherId === null) return { id, status, canCheckIn, email: row.email, teacher: null };
+  const { id, studioId, teacherId, status, displayName, avatarKey, canCheckIn } = row;
+  const invitation = { id, studioId, teacherId, status, canCheckIn };
+  if (teacherId === null) return { ...invitation, email: row.email, teacher: null };
 
   const teacher = presentPerson(context, { id: teacherId, displayName: displayName ?? '', avatarKey });
-  return { id, status, canCheckIn, email: null, teacher };
+  return { ...invitation, email: null, teacher };
 }
 
 export function presentInvitation(context: Context, row: InvitationWithStudio): Invitation {

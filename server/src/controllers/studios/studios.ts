@@ -1,5 +1,5 @@
 import type { Page } from '@eightcount/contract/schemas/common';
-import type { NewStudio, Studio, StudioChanges } from '@eightcount/contract/schemas/studios';
+import type { NewStudio, OwnStudio, Studio, StudioChanges } from '@eightcount/contract/schemas/studios';
 import type { Context } from '../../core/context';
 import { cellOf } from '../../core/mapCells';
 import { wholeList } from '../../core/paging';
@@ -14,13 +14,14 @@ import {
   listStudiosOf,
   updateStudio,
 } from '../../queries/studios/studios';
+import { requireMayPost } from '../community/posting';
 import { indexStudio } from '../discover/searchIndex';
-import { storePicture } from '../media/pictures';
+import { withStoredPicture } from '../media/pictures';
 import { queueFileRemoval } from '../media/removal';
 import { addRole } from '../users/ownUser';
 import { requireKnownCurrency } from './currencies';
 import { withLockedStudio } from './lock';
-import { presentStudio } from './present';
+import { presentOwnStudio, presentStudio } from './present';
 
 const PICTURE_SIZE = { width: 1200, height: 800 };
 
@@ -29,14 +30,15 @@ function requireKnownRegion({ timezone, currency }: StudioChanges): void {
   if (currency) requireKnownCurrency(currency);
 }
 
-export async function openStudio(context: Context, ownerId: string, studio: NewStudio): Promise<Studio> {
+export async function openStudio(context: Context, ownerId: string, studio: NewStudio): Promise<OwnStudio> {
   requireKnownRegion(studio);
 
   return inTransaction(context, async (tx) => {
+    await requireMayPost(tx, ownerId);
     await addRole(tx, ownerId, 'owner');
     const opened = await insertStudio(tx.db, { ...studio, ownerId, createdAt: tx.clock.now() });
     await indexStudio(tx, opened);
-    return presentStudio(tx, opened);
+    return presentOwnStudio(tx, opened);
   });
 }
 
@@ -44,17 +46,18 @@ export async function getStudio(context: Context, studioId: string): Promise<Stu
   return presentStudio(context, orNotFound(await findStudio(context.db, studioId)));
 }
 
-export async function listOwnedStudios(context: Context, ownerId: string): Promise<Page<Studio>> {
+export async function listOwnedStudios(context: Context, ownerId: string): Promise<Page<OwnStudio>> {
   const studios = await listStudiosOf(context.db, ownerId);
-  return wholeList(studios.map((studio) => presentStudio(context, studio)));
+  return wholeList(studios.map((studio) => presentOwnStudio(context, studio)));
 }
 
-export async function changeStudio(context: Context, studioId: string, changes: StudioChanges): Promise<Studio> {
-  if (Object.keys(changes).length === 0) return getStudio(context, studioId);
+export async function changeStudio(context: Context, studioId: string, changes: StudioChanges): Promise<OwnStudio> {
   requireKnownRegion(changes);
 
   return withLockedStudio(context, studioId, async (tx, before) => {
+    if (Object.keys(changes).length === 0) return presentOwnStudio(tx, before);
     const after = await updateStudio(tx.db, studioId, changes);
+    if (after.name !== before.name || after.bio !== before.bio) await requireMayPost(tx, before.ownerId);
 
     // Times and prices that people have seen would change their meaning.
     const isInNewRegion = after.timezone !== before.timezone || after.currency !== before.currency;
@@ -62,15 +65,16 @@ export async function changeStudio(context: Context, studioId: string, changes: 
 
     if (cellOf(after) !== cellOf(before)) await moveSessionsToCell(tx.db, studioId, cellOf(after));
     await indexStudio(tx, after);
-    return presentStudio(tx, after);
+    return presentOwnStudio(tx, after);
   });
 }
 
-export async function setStudioPicture(context: Context, studioId: string, picture: Buffer | null): Promise<Studio> {
-  const pictureKey = picture && (await storePicture(context, picture, PICTURE_SIZE));
-
-  return withLockedStudio(context, studioId, async (tx, studio) => {
-    await queueFileRemoval(tx, [studio.pictureKey]);
-    return presentStudio(tx, await updateStudio(tx.db, studioId, { pictureKey }));
-  });
+export function setStudioPicture(context: Context, studioId: string, picture: Buffer | null): Promise<OwnStudio> {
+  return withStoredPicture(context, picture, PICTURE_SIZE, (outer, pictureKey) =>
+    withLockedStudio(outer, studioId, async (tx, studio) => {
+      if (pictureKey) await requireMayPost(tx, studio.ownerId);
+      await queueFileRemoval(tx, [studio.pictureKey]);
+      return presentOwnStudio(tx, await updateStudio(tx.db, studioId, { pictureKey }));
+    }),
+  );
 }

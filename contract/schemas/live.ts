@@ -1,4 +1,5 @@
 import type { BookingStatus } from './bookings';
+import type { SessionStatus } from './sessions';
 
 /** Socket.IO events for one user alone, with their payloads. */
 export interface UserEvents {
@@ -9,7 +10,7 @@ export interface UserEvents {
 
 export interface ServerEvents extends UserEvents {
   /** For those who watch the session, after any change to it or its bookings. */
-  'session:spots': { sessionId: string; spotsLeft: number };
+  'session:spots': { sessionId: string; spotsLeft: number; status: SessionStatus };
 }
 
 export type ServerListeners = { [Name in keyof ServerEvents]: (payload: ServerEvents[Name]) => void };

@@ -12,8 +12,9 @@ export async function getSession(context: Context, sessionId: string): Promise<S
 
 export async function countSpotsLeft({ db }: Context, sessionIds: string[]): Promise<ServerEvents['session:spots'][]> {
   const sessions = await listSessionDetails(db, sessionIds);
-  return sessions.map(({ id, capacity, spotsTaken }) => ({
+  return sessions.map(({ id, capacity, spotsTaken, status }) => ({
     sessionId: id,
     spotsLeft: spotsLeft(capacity, spotsTaken),
+    status,
   }));
 }

@@ -20,6 +20,8 @@ export const booking = z.object({
   userId: id,
   sessionId: id,
   subscriptionId: id.nullable(),
+  /** The `providerRef` of the card payment that bought the ticket. */
+  paymentRef: z.string().nullable(),
   payMethod,
   /** False on an unlimited pass. */
   tookCredit: z.boolean(),
@@ -35,7 +37,7 @@ export const booking = z.object({
   waitlistPlace: z.int().nullable(),
   freeCancellationUntil: instant,
   cancellation: z.object({ reason: cancelReason, returned, isLate: z.boolean() }).nullable(),
-  refund: z.object({ amountCents: z.int(), status: z.enum(['pending', 'paid']) }).nullable(),
+  refund: z.object({ amountCents: z.int(), status: z.enum(['pending', 'paid', 'failed']) }).nullable(),
   createdAt: instant,
   session,
 });

@@ -14,6 +14,8 @@ export const rosterEntry = z.object({
   sessionId: id,
   status: bookingStatus,
   payMethod,
+  subscriptionId: id.nullable(),
+  createdAt: instant,
   checkedInAt: instant.nullable(),
   /** They have attended no earlier session at this studio. */
   isFirstTimer: z.boolean(),

@@ -10,6 +10,7 @@ export type VideoGlimpse = z.output<typeof videoGlimpse>;
 
 export const progressEntry = z.object({
   id,
+  userId: id,
   type: entryType,
   sessionId: id.nullable(),
   videoId: id.nullable(),

@@ -5,6 +5,8 @@ create table bookings (
   user_id uuid not null references users,
   session_id uuid not null references sessions,
   subscription_id uuid references subscriptions,
+  -- The card payment that bought the ticket. Any other payment for the booking is refunded.
+  payment_ref text,
   -- The video whose Book button led here.
   video_id uuid references videos,
   pay_method text not null check (pay_method in ('credit', 'card', 'free')),

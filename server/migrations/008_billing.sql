@@ -23,8 +23,9 @@ create table refunds (
   created_at timestamptz not null
 );
 
--- A refund is pending until the provider has paid it out.
+-- A refund is pending until the provider has paid it out, or has refused to for good.
 create table refund_payouts (
   refund_id uuid primary key references refunds,
+  has_failed boolean not null default false,
   created_at timestamptz not null
 );

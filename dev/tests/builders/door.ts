@@ -21,6 +21,12 @@ export function scan(staff: ApiClient, session: Session, qrToken: string) {
   return staff.call(doorRoutes.checkIn, { params: { id: session.id }, body: { qrToken } });
 }
 
+/** Without a pass, as a free guest. */
+export function addWalkIn(owner: ApiClient, session: Session, client: { id: string }, pass?: { id: string } | null) {
+  const body = { userId: client.id, subscriptionId: pass?.id ?? null };
+  return owner.call(doorRoutes.addWalkIn, { params: { id: session.id }, body });
+}
+
 export async function rosterOf(staff: ApiClient, session: Session) {
   return (await staff.call(doorRoutes.roster, { params: { id: session.id } })).items;
 }

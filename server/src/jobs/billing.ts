@@ -1,4 +1,5 @@
-import { payRefund, refundQueue } from '../controllers/billing/refunds';
+import { payRefund } from '../controllers/billing/payout';
+import { refundQueue } from '../controllers/billing/refunds';
 import { onQueue } from './job';
 
 export const billingJobs = [onQueue(refundQueue, payRefund)];

@@ -28,13 +28,16 @@ export interface MembershipState {
   renewals: { providerRef: string; amountCents: number; paidAt: Date }[];
 }
 
+/** The vendor will never pay this refund, as when the card's account is closed. */
+export class RefundRefused extends Error {}
+
 /** The server's side of a payment vendor. Every method rejects while the vendor is unreachable. */
 export interface BillingProvider {
   findReceipt(providerRef: string): Promise<Receipt | null>;
   findBookingReceipts(bookingId: string): Promise<Receipt[]>;
   /** Gives the plan's `providerPriceId`. */
   registerPrice(price: Price): Promise<string>;
-  /** Pays out once for each key, however often it is called. */
+  /** Pays out once for each key, however often it is called. Rejects with `RefundRefused` where no retry can help. */
   refund(refund: { providerRef: string; amountCents: number; idempotencyKey: string }): Promise<void>;
   stopRenewal(providerRef: string): Promise<void>;
   getMembership(providerRef: string): Promise<MembershipState>;

@@ -7,6 +7,7 @@ import {
   verifyPayment,
 } from '@eightcount/dev/tests/builders/bookings';
 import { acceptGrant, grantToAddress } from '@eightcount/dev/tests/builders/clients';
+import { addWalkIn, goToMinute } from '@eightcount/dev/tests/builders/door';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { aSessionAndDancer, someoneWaiting } from '../bookings/arrangements';
@@ -58,4 +59,34 @@ test('someone who was passed over gets the free spot once they are given a pass'
   await server.runJobs();
 
   expect(await reloadBooking(b, first)).toMatchObject({ status: 'confirmed' });
+});
+
+test('a newcomer doesn’t pass someone in line who has only just been given a pass', async () => {
+  const { studio, session, b, first, freeTheSpot } = await aWaitlistLedWithoutPass();
+  const newcomer = await aPerson();
+  await grantPass(studio, newcomer);
+  await freeTheSpot();
+  await grantPass(studio, b);
+
+  await expect(bookWithCredit(newcomer, session)).rejects.toMatchObject({ code: 'session_full' });
+  expect(await reloadBooking(b, first)).toMatchObject({ status: 'confirmed' });
+});
+
+test('a newcomer gets a spot that nobody in line can pay for', async () => {
+  const { studio, session, freeTheSpot } = await aWaitlistLedWithoutPass();
+  const newcomer = await aPerson();
+  await grantPass(studio, newcomer);
+  await freeTheSpot();
+
+  expect(await bookWithCredit(newcomer, session)).toMatchObject({ status: 'confirmed' });
+});
+
+test('someone who was passed over can still be let in as a guest after the start', async () => {
+  const { studio, session, b, freeTheSpot } = await aWaitlistLedWithoutPass();
+  await freeTheSpot();
+  await goToMinute(0, session);
+
+  const ticket = await addWalkIn(studio.owner, session, b);
+
+  expect(await reloadBooking(b, ticket)).toMatchObject({ status: 'attended', cancellation: null });
 });

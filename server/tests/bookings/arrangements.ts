@@ -2,6 +2,8 @@ import { bookByCard, holdSpot, joinWaitlist } from '@eightcount/dev/tests/builde
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { aSession, aStudio } from '@eightcount/dev/tests/builders/studios';
 import { sub } from 'date-fns';
+import { sql } from 'kysely';
+import { onTestFinished } from 'vitest';
 import { server } from '../support/server';
 
 /** In two days at 15.00, at a studio that wants 12 hours' notice. */
@@ -40,4 +42,12 @@ export function letPass(duration) {
 export async function refundsPaid() {
   await server.runJobs();
   return server.billing.refunds.map((refund) => refund.amountCents);
+}
+
+/** The database refuses to change this booking's status, until the test ends. */
+export async function jam(booking) {
+  const { db } = server.context;
+  const isUnchanged = sql`id <> ${sql.lit(booking.id)} or status = ${sql.lit(booking.status)}`;
+  await sql`alter table bookings add constraint jammed check (${isUnchanged})`.execute(db);
+  onTestFinished(() => sql`alter table bookings drop constraint jammed`.execute(db));
 }

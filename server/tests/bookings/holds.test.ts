@@ -9,6 +9,7 @@ import {
   spotsLeftIn,
 } from '@eightcount/dev/tests/builders/bookings';
 import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
+import { editSession } from '@eightcount/dev/tests/builders/studios';
 import { expect, test } from 'vitest';
 import { server } from '../support/server';
 import { aHold, letPass, refundsPaid } from './arrangements';
@@ -39,6 +40,13 @@ test('booking again doesn’t lengthen a hold', async () => {
   server.clock.advance({ minutes: 10 });
 
   expect(await holdSpot(dancer, session)).toEqual(hold);
+});
+
+test('a hold keeps its price when the session’s goes up', async () => {
+  const { studio, session, dancer, hold } = await aHold();
+  await editSession(studio, session, { priceCents: 2500 });
+
+  expect(await payByCard(dancer, hold)).toMatchObject({ status: 'confirmed', priceCents: 1500 });
 });
 
 test('a failed payment releases the spot at once', async () => {

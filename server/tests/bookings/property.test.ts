@@ -8,9 +8,10 @@ import {
   payAtVendor,
   payByCard,
 } from '@eightcount/dev/tests/builders/bookings';
+import { addWalkIn, checkIn } from '@eightcount/dev/tests/builders/door';
 import { somePeople } from '@eightcount/dev/tests/builders/people';
 import { aPlan, buyPlan } from '@eightcount/dev/tests/builders/plans';
-import { aSession, aStudio, cancelSession } from '@eightcount/dev/tests/builders/studios';
+import { aSession, aStudio, cancelSession, editSession } from '@eightcount/dev/tests/builders/studios';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { server } from '../support/server';
@@ -60,6 +61,10 @@ const ACTIONS = {
   cancel: [20, onBooking(cancelBooking)],
   buyPack: [2, ({ dancer, plan }) => buyPlan(dancer, plan)],
   passTime: [5, () => letPass({ minutes: 20 })],
+  walkIn: [2, ({ studio, session, dancer }) => addWalkIn(studio.owner, session, dancer)],
+  checkIn: [2, ({ studio, booking }) => booking && checkIn(studio.owner, booking)],
+  addSpot: [2, ({ studio, session }) => editSession(studio, session, { capacity: session.capacity + 1 })],
+  removeSpot: [2, ({ studio, session }) => editSession(studio, session, { capacity: session.capacity })],
   studioCancel: [1, ({ studio, session }) => cancelSession(studio, session)],
 };
 

@@ -14,7 +14,7 @@ import { aDancerWithPack, aPlan, buyPlan, creditsLeft } from '@eightcount/dev/te
 import { addMinutes, subHours } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 import { server } from '../support/server';
-import { aFullSession, aSessionAndDancer, letPass, setClockBefore, someoneWaiting } from './arrangements';
+import { aFullSession, aSessionAndDancer, jam, letPass, setClockBefore, someoneWaiting } from './arrangements';
 
 describe('the line', () => {
   test('can’t be joined while there are spots', async () => {
@@ -64,6 +64,26 @@ describe('the line', () => {
     const [, attempt] = await Promise.allSettled([cancelBooking(dancer, ticket), holdSpot(newcomer, session)]);
 
     expect(attempt.reason).toMatchObject({ code: 'session_full' });
+  });
+
+  test('closes at the start', async () => {
+    const { session } = await aFullSession();
+    const [b, place] = await someoneWaiting(session);
+
+    server.clock.set(session.startsAt);
+    await server.runJobs();
+
+    expect(await reloadBooking(b, place)).toMatchObject({ cancellation: { reason: 'waitlist_closed' } });
+  });
+
+  test('closes although an earlier session’s line can’t be', async () => {
+    const [, stuck] = await someoneWaiting((await aFullSession({ startsInHours: 1 })).session);
+    const [b, place] = await someoneWaiting((await aFullSession({ startsInHours: 2 })).session);
+    await jam(stuck);
+
+    await letPass({ hours: 2 });
+
+    expect(await reloadBooking(b, place)).toMatchObject({ status: 'cancelled' });
   });
 
   test('closes with no offer when a hold ends after the start', async () => {

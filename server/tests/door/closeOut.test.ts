@@ -5,6 +5,7 @@ import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { timelineOf } from '@eightcount/dev/tests/builders/progress';
 import { aStudio, aTeacherAt, cancelSession } from '@eightcount/dev/tests/builders/studios';
 import { expect, test } from 'vitest';
+import { aFullSession, jam, letPass } from '../bookings/arrangements';
 import { server } from '../support/server';
 
 const A_WEEK_MIN = 7 * 24 * 60;
@@ -24,6 +25,16 @@ test('an hour after the end, unused tickets become no-shows and the session is c
 
   expect(await rosterOf(owner, session)).toMatchObject([{ status: 'no_show' }, { status: 'attended' }]);
   expect(await statusOf(owner, session)).toBe('completed');
+});
+
+test('a session that can’t be closed out holds up no later one', async () => {
+  const earlier = await aFullSession({ startsInHours: 1 });
+  const { session, dancer } = await aFullSession({ startsInHours: 2 });
+  await jam(earlier.ticket);
+
+  await letPass({ hours: 6 });
+
+  expect(await statusOf(dancer, session)).toBe('completed');
 });
 
 test('59 minutes after the end, nobody is a no-show yet', async () => {

@@ -2,8 +2,8 @@ import { bookingRoutes } from '@eightcount/contract/routes/bookings';
 import { bookSession } from '../../controllers/bookings/book';
 import { cancelOwnBooking } from '../../controllers/bookings/cancel';
 import { checkOwnPayment, releaseOwnHold } from '../../controllers/bookings/holds';
+import { joinWaitlist } from '../../controllers/bookings/joinWaitlist';
 import { getOwnBooking, getOwnBookingOfSession, listOwnBookings } from '../../controllers/bookings/read';
-import { joinWaitlist } from '../../controllers/bookings/waitlist';
 import { endpoint } from '../endpoint';
 
 export const bookingEndpoints = [

@@ -1,10 +1,8 @@
-import type { Context } from '../../core/context';
 import { defineQueue, enqueue } from '../../core/queue';
-import { inTransaction, type Transaction } from '../../core/transaction';
-import { findPendingRefund, insertPayout, insertRefunds, type NewRefund } from '../../queries/billing/refunds';
-import { findBooking } from '../../queries/bookings/bookings';
-import { announceBookings } from '../bookings/announce';
-import { askProvider } from './provider';
+import type { Transaction } from '../../core/transaction';
+import type { PaymentRow } from '../../queries/billing/payments';
+import { insertRefunds, type NewRefund } from '../../queries/billing/refunds';
+import { notify } from '../notifications/notify';
 
 export const refundQueue = defineQueue<{ refundId: string }>('pay-refund');
 
@@ -14,16 +12,11 @@ export async function queueRefunds(tx: Transaction, refunds: NewRefund[]): Promi
   if (owed.length > 0) await enqueue(tx, refundQueue, await insertRefunds(tx.db, owed, tx.clock.now()));
 }
 
-export async function payRefund(context: Context, { refundId }: { refundId: string }): Promise<void> {
-  const refund = await findPendingRefund(context.db, refundId);
-  if (!refund) return;
+/** For a payment that bought nothing. */
+export async function refundUnwanted(tx: Transaction, payment: PaymentRow): Promise<void> {
+  const { id, userId, studioId, bookingId, amountCents, currency } = payment;
+  await queueRefunds(tx, [{ paymentId: id, amountCents }]);
 
-  const { providerRef, amountCents, bookingId } = refund;
-  await askProvider(context, (provider) => provider.refund({ providerRef, amountCents, idempotencyKey: refundId }));
-
-  await inTransaction(context, async (tx) => {
-    await insertPayout(tx.db, refundId, tx.clock.now());
-    const booking = bookingId && (await findBooking(tx.db, bookingId));
-    if (booking) announceBookings(tx, [booking]);
-  });
+  const payload = { studioId, bookingId: bookingId ?? undefined, amountCents, currency };
+  await notify(tx, [{ userId, kind: 'payment_refunded', payload }]);
 }

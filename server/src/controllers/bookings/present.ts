@@ -15,6 +15,7 @@ export function presentBooking(context: Context, row: BookingDetails, session: S
     userId: row.userId,
     sessionId: row.sessionId,
     subscriptionId: row.subscriptionId,
+    paymentRef: row.paymentRef,
     payMethod: row.payMethod,
     tookCredit: row.tookCredit,
     status: row.status,

@@ -5,8 +5,7 @@ import { findBooking, updateBooking, type BookingRow } from '../../queries/booki
 import type { SessionDetails } from '../../queries/sessions/details';
 import { claimReceipt, recordPayment } from '../billing/payments';
 import { askProvider } from '../billing/provider';
-import { queueRefunds } from '../billing/refunds';
-import { notify } from '../notifications/notify';
+import { refundUnwanted } from '../billing/refunds';
 import { announceBookings } from './announce';
 import { withLockedBooking } from './lock';
 
@@ -33,17 +32,15 @@ export async function redeemBookingReceipt(context: Context, bookingId: string, 
     if (!(await claimReceipt(tx, providerRef))) return;
 
     const now = tx.clock.now();
-    const { id: sessionId, studioId } = session;
+    const { studioId } = session;
     const payment = await recordPayment(tx, { providerRef, userId, studioId, bookingId, amountCents, currency });
 
     if (buysTicket(receipt, booking, session, now)) {
       // The check finds an earlier attempt that timed out on the phone, but was charged.
-      announceBookings(tx, [await updateBooking(tx.db, bookingId, { status: 'confirmed', receiptCheckAt: now })]);
+      const paid = { status: 'confirmed', paymentRef: providerRef, receiptCheckAt: now } as const;
+      announceBookings(tx, [await updateBooking(tx.db, bookingId, paid)]);
     } else {
-      await queueRefunds(tx, [{ paymentId: payment.id, amountCents }]);
-      await notify(tx, [
-        { userId, kind: 'payment_refunded', payload: { sessionId, bookingId, amountCents, currency } },
-      ]);
+      await refundUnwanted(tx, payment);
     }
   });
 }

@@ -64,7 +64,7 @@ export function spendCredits(tx: Transaction, bookings: BookingRow[]): Promise<v
   );
 }
 
-interface Taker {
+export interface Taker {
   userId: string;
   videoId?: string | null;
   /** Their hold or place on the waitlist, which becomes the new booking. */

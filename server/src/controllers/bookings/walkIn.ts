@@ -1,20 +1,19 @@
 import { TICKET_STATUSES } from '@eightcount/contract/rules/spots';
 import { Refusal } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
-import { findActiveBooking, type BookingRow } from '../../queries/bookings/bookings';
+import type { BookingRow } from '../../queries/bookings/bookings';
 import type { SessionDetails } from '../../queries/sessions/details';
-import { byUsablePass, FOR_FREE, requireSpot, takeSpot } from './spot';
+import { byUsablePass, FOR_FREE, requireSpot, takeSpot, type Taker } from './spot';
 
 /** Gives someone at the door a ticket, on their pass or as a free guest, also after the start. A repeat gives the same. */
 export async function bookWalkIn(
   tx: Transaction,
   session: SessionDetails,
-  userId: string,
-  { subscriptionId }: { subscriptionId: string | null },
+  { userId, existing }: Taker,
+  subscriptionId: string | null,
 ): Promise<BookingRow> {
   if (session.status === 'cancelled') throw new Refusal('session_cancelled');
 
-  const existing = await findActiveBooking(tx.db, userId, session.id);
   if (existing && TICKET_STATUSES.includes(existing.status)) return existing;
   requireSpot(session, existing);
 

@@ -3,6 +3,7 @@ import type { Context } from '../../core/context';
 import type { PlanTerms } from '../../core/tables/plans';
 import { inTransaction } from '../../core/transaction';
 import { insertPlanPrice, listUnregisteredPlans, lockPlan, updatePlan, type PlanRow } from '../../queries/plans/plans';
+import { eachAlone } from '../system/eachAlone';
 
 const PRICES_PER_SWEEP = 100;
 
@@ -34,7 +35,6 @@ export async function registerPrice(context: Context, plan: PlanRow, currency: s
 
 export async function registerMissingPrices(context: Context): Promise<void> {
   if (!context.billing) return;
-  for (const plan of await listUnregisteredPlans(context.db, PRICES_PER_SWEEP)) {
-    await registerPrice(context, plan, plan.currency);
-  }
+  const plans = await listUnregisteredPlans(context.db, PRICES_PER_SWEEP);
+  await eachAlone(context, plans, 'price not saved', (plan) => registerPrice(context, plan, plan.currency));
 }

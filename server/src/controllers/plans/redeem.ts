@@ -6,27 +6,27 @@ import { inTransaction, type Transaction } from '../../core/transaction';
 import type { PurchasedItem, Receipt } from '../../ports/billing';
 import { findPayment } from '../../queries/billing/payments';
 import { lockCurrentPasses } from '../../queries/plans/passes';
-import { lockOffer, type Offer } from '../../queries/plans/plans';
+import { lockPriceTerms, type PriceTerms } from '../../queries/plans/plans';
 import { lockUser } from '../../queries/users/users';
 import { claimReceipt, recordPayment } from '../billing/payments';
+import { refundUnwanted } from '../billing/refunds';
 import { issuePass } from './lifecycle';
-import { refundUnwanted } from './refundUnwanted';
 import { checkMembership } from './renewal';
 import { queueStops } from './stopRenewals';
 
 type PlanItem = Extract<PurchasedItem, { kind: 'plan' }>;
 
-async function buysPass(tx: Transaction, receipt: Receipt, offer: Offer): Promise<boolean> {
-  if (offer.retiredAt || receipt.amountCents !== offer.priceCents || receipt.currency !== offer.currency) return false;
+async function buysPass(tx: Transaction, receipt: Receipt, terms: PriceTerms): Promise<boolean> {
+  if (terms.retiredAt || receipt.amountCents !== terms.priceCents || receipt.currency !== terms.currency) return false;
 
   // The lock also makes two receipts for one membership take turns.
   const buyer = await lockUser(tx.db, receipt.userId);
-  const held = await lockCurrentPasses(tx.db, { userId: buyer.id, studioId: offer.studioId });
-  return !buyer.deletedAt && !held.some((pass) => blocksPurchaseOf(pass, offer.planId));
+  const held = await lockCurrentPasses(tx.db, { userId: buyer.id, studioId: terms.studioId });
+  return !buyer.deletedAt && !held.some((pass) => blocksPurchaseOf(pass, terms.planId));
 }
 
-function issueBoughtPass(tx: Transaction, { userId, providerRef }: Receipt, offer: Offer): Promise<string> {
-  const { studioId, planId, kind, name, credits, priceCents } = offer;
+function issueBoughtPass(tx: Transaction, { userId, providerRef }: Receipt, terms: PriceTerms): Promise<string> {
+  const { studioId, planId, kind, name, credits, priceCents } = terms;
   const now = tx.clock.now();
   return issuePass(tx, {
     userId,
@@ -39,7 +39,7 @@ function issueBoughtPass(tx: Transaction, { userId, providerRef }: Receipt, offe
     priceCents,
     providerRef,
     paymentRef: providerRef,
-    periodEnd: addHours(now, offer.days * 24),
+    periodEnd: addHours(now, terms.days * 24),
     // The first check brings a membership's end into step with the vendor's.
     checkAt: kind === 'membership' ? now : null,
   });
@@ -47,18 +47,18 @@ function issueBoughtPass(tx: Transaction, { userId, providerRef }: Receipt, offe
 
 async function redeemOnce(tx: Transaction, item: PlanItem, receipt: Receipt): Promise<void> {
   if (!(await claimReceipt(tx, receipt.providerRef))) return;
-  const offer = await lockOffer(tx.db, item.providerPriceId);
-  if (!offer) throw new Refusal('receipt_unknown');
+  const terms = await lockPriceTerms(tx.db, item.providerPriceId);
+  if (!terms) throw new Refusal('receipt_unknown');
 
-  const isWanted = !item.renewalOf && (await buysPass(tx, receipt, offer));
-  const subscriptionId = isWanted ? await issueBoughtPass(tx, receipt, offer) : null;
+  const isWanted = !item.renewalOf && (await buysPass(tx, receipt, terms));
+  const subscriptionId = isWanted ? await issueBoughtPass(tx, receipt, terms) : null;
   const { userId, providerRef, amountCents, currency } = receipt;
-  const { studioId } = offer;
+  const { studioId } = terms;
   const payment = await recordPayment(tx, { userId, studioId, subscriptionId, providerRef, amountCents, currency });
   if (isWanted) return;
 
   await refundUnwanted(tx, payment);
-  if (offer.kind === 'membership') await queueStops(tx, [{ providerRef: item.renewalOf ?? providerRef }]);
+  if (terms.kind === 'membership') await queueStops(tx, [{ providerRef: item.renewalOf ?? providerRef }]);
 }
 
 /** Records a payment for a plan, and makes its pass or refunds it. Safe to repeat. */

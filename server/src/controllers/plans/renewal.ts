@@ -11,10 +11,10 @@ import { findPassDetails } from '../../queries/plans/details';
 import { lockPass, updatePass, updatePasses, type SubscriptionRow } from '../../queries/plans/passes';
 import { recordPayment } from '../billing/payments';
 import { askProvider } from '../billing/provider';
+import { refundUnwanted } from '../billing/refunds';
 import { notify } from '../notifications/notify';
 import { changeCredits, expiryOf } from './credits';
 import { endPasses } from './lifecycle';
-import { refundUnwanted } from './refundUnwanted';
 import { queueStops } from './stopRenewals';
 import { sweepPasses } from './sweep';
 

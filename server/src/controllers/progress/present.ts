@@ -16,12 +16,13 @@ export function presentGlimpse(
 }
 
 export function presentEntry(
-  { id, type, sessionId, videoId, seconds, rating, note, at }: EntryRow,
+  { id, userId, type, sessionId, videoId, seconds, rating, note, at }: EntryRow,
   session: ProgressEntry['session'] = null,
   videos: VideoGlimpse[] = [],
 ): ProgressEntry {
   return {
     id,
+    userId,
     type,
     sessionId,
     videoId,

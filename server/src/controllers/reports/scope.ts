@@ -3,9 +3,9 @@ import { MAX_RANGE_DAYS, type DateRange } from '@eightcount/contract/schemas/rep
 import { min } from 'date-fns';
 import type { Context } from '../../core/context';
 import { orNotFound, Refusal } from '../../core/refusal';
-import { fromWallClock } from '../../core/time';
 import type { Span } from '../../queries/reports/span';
 import { findStudio, type StudioRow } from '../../queries/studios/studios';
+import { boundsOf } from '../sessions/dates';
 
 export interface ReportScope {
   studio: StudioRow;
@@ -19,7 +19,6 @@ export async function scopeOf({ db, clock }: Context, studioId: string, { from, 
   if (to >= addLocalDays(from, MAX_RANGE_DAYS)) throw new Refusal('range_too_long', { days: MAX_RANGE_DAYS });
 
   const studio = orNotFound(await findStudio(db, studioId));
-  const start = fromWallClock(from, studio.timezone);
-  const end = fromWallClock(addLocalDays(to, 1), studio.timezone);
-  return { studio, span: { studioId, start, end }, spanSoFar: { studioId, start, end: min([end, clock.now()]) } };
+  const span = { studioId, ...boundsOf({ firstDay: from, lastDay: to }, studio.timezone) };
+  return { studio, span, spanSoFar: { ...span, to: min([span.to, clock.now()]) } };
 }

@@ -6,6 +6,7 @@ import { insertSessions } from '../../queries/sessions/sessions';
 import type { StudioRow } from '../../queries/studios/studios';
 import { notify } from '../notifications/notify';
 import { withLockedStudio } from '../studios/lock';
+import { eachAlone } from '../system/eachAlone';
 import { comingClosures } from './checks';
 import { findClashes } from './clashes';
 import { extensionTime } from './dates';
@@ -45,10 +46,8 @@ export async function makeDueDates(tx: Transaction, studio: StudioRow, ruleId: s
 }
 
 export async function keepSeriesAhead(context: Context): Promise<void> {
-  for (const { id, studioId } of await listDueRules(context.db, context.clock.now(), SERIES_A_RUN)) {
-    // One series that fails must not hold up the others. It stays due, so the next run tries it again.
-    await withLockedStudio(context, studioId, (tx, studio) => makeDueDates(tx, studio, id)).catch((err) =>
-      context.log.warn({ err }, 'series not extended'),
-    );
-  }
+  const due = await listDueRules(context.db, context.clock.now(), SERIES_A_RUN);
+  await eachAlone(context, due, 'series not extended', ({ id, studioId }) =>
+    withLockedStudio(context, studioId, (tx, studio) => makeDueDates(tx, studio, id)),
+  );
 }

@@ -13,5 +13,5 @@ export interface BillingTables {
     createdAt: Date;
   };
   refunds: { id: Generated<string>; paymentId: string; amountCents: number; createdAt: Date };
-  refundPayouts: { refundId: string; createdAt: Date };
+  refundPayouts: { refundId: string; hasFailed: Generated<boolean>; createdAt: Date };
 }

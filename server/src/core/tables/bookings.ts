@@ -8,6 +8,7 @@ export interface BookingTables {
     userId: string;
     sessionId: string;
     subscriptionId: string | null;
+    paymentRef: string | null;
     videoId: string | null;
     payMethod: PayMethod;
     tookCredit: Generated<boolean>;

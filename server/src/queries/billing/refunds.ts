@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
+import type { NewRow } from '../../core/tables';
+import type { PaymentRow } from './payments';
 
 export interface NewRefund {
   paymentId: string;
@@ -20,24 +22,29 @@ export async function insertRefunds(db: Database, refunds: NewRefund[], now: Dat
   return rows;
 }
 
-export function findPendingRefund(
-  db: Database,
-  refundId: string,
-): Promise<{ amountCents: number; providerRef: string; bookingId: string | null } | undefined> {
+export type PendingRefund = Pick<PaymentRow, 'amountCents' | 'providerRef' | 'userId' | 'studioId' | 'bookingId'>;
+
+export function findPendingRefund(db: Database, refundId: string): Promise<PendingRefund | undefined> {
   return db
     .selectFrom('refunds')
     .innerJoin('payments', 'payments.id', 'refunds.paymentId')
     .leftJoin('refundPayouts', 'refundPayouts.refundId', 'refunds.id')
-    .select(['refunds.amountCents', 'payments.providerRef', 'payments.bookingId'])
+    .select([
+      'refunds.amountCents',
+      'payments.providerRef',
+      'payments.userId',
+      'payments.studioId',
+      'payments.bookingId',
+    ])
     .where('refunds.id', '=', refundId)
     .where('refundPayouts.refundId', 'is', null)
     .executeTakeFirst();
 }
 
-export async function insertPayout(db: Database, refundId: string, now: Date): Promise<void> {
+export async function insertPayout(db: Database, payout: NewRow<'refundPayouts'>): Promise<void> {
   await db
     .insertInto('refundPayouts')
-    .values({ refundId, createdAt: now })
+    .values(payout)
     .onConflict((on) => on.doNothing())
     .execute();
 }

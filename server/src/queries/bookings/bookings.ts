@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database';
-import type { NewRow, Row, RowChanges } from '../../core/tables';
+import type { NewRow, Row, RowChanges, Tables } from '../../core/tables';
 import { anyOf } from '../anyOf';
 import { enrolClient } from '../clients/enrol';
 
@@ -30,14 +30,38 @@ export function findBooking(db: Database, id: string): Promise<BookingRow | unde
   return db.selectFrom('bookings').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export function findActiveBooking(db: Database, userId: string, sessionId: string): Promise<BookingRow | undefined> {
+function selectActiveOf(
+  db: Database,
+  userId: string,
+  sessionId: string,
+): SelectQueryBuilder<Tables, 'bookings', BookingRow> {
   return db
     .selectFrom('bookings')
     .selectAll()
     .where('userId', '=', userId)
     .where('sessionId', '=', sessionId)
-    .where('status', '<>', sql.lit('cancelled'))
-    .executeTakeFirst();
+    .where('status', '<>', sql.lit('cancelled'));
+}
+
+export function findActiveBooking(db: Database, userId: string, sessionId: string): Promise<BookingRow | undefined> {
+  return selectActiveOf(db, userId, sessionId).executeTakeFirst();
+}
+
+/** A person's active booking, and whether the session has a waitlist. One statement, since every booking asks. */
+export async function findStanding(
+  db: Database,
+  userId: string,
+  sessionId: string,
+): Promise<{ existing: BookingRow | undefined; isAnyoneWaiting: boolean }> {
+  const rows = await selectActiveOf(db, userId, sessionId)
+    .unionAll(
+      sql<BookingRow>`(select * from bookings where session_id = ${sessionId} and status = 'waitlisted' limit 1)`,
+    )
+    .execute();
+  return {
+    existing: rows.find((row) => row.userId === userId),
+    isAnyoneWaiting: rows.some((row) => row.status === 'waitlisted'),
+  };
 }
 
 /** Every booking that isn't cancelled, oldest first. */

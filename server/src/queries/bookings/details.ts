@@ -1,8 +1,8 @@
 import type { Booking } from '@eightcount/contract/schemas/bookings';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Position } from '../../core/paging';
 import type { Tables } from '../../core/tables';
+import { pagedBy, type Paging } from '../pagedBy';
 import { readSession, sessionJson, type SessionDetails } from '../sessions/details';
 import type { BookingRow } from './bookings';
 
@@ -18,7 +18,11 @@ const waitlistPlace = sql<number | null>`case when bookings.status = 'waitlisted
 const refund = sql<Booking['refund']>`(
   select json_build_object(
     'amountCents', sum(refunds.amount_cents),
-    'status', case when every(refund_payouts.refund_id is not null) then 'paid' else 'pending' end
+    'status', case
+      when bool_or(refund_payouts.has_failed) then 'failed'
+      when every(refund_payouts.refund_id is not null) then 'paid'
+      else 'pending'
+    end
   )
   from payments
   join refunds on refunds.payment_id = payments.id
@@ -47,7 +51,7 @@ export function findBookingDetails(db: Database, userId: string, id: string): Pr
 export async function listBookingsOfUser(
   db: Database,
   userId: string,
-  { isUpcoming, now, after, limit }: { isUpcoming: boolean; now: Date; after?: Position; limit: number },
+  { isUpcoming, now, ...paging }: Paging & { isUpcoming: boolean; now: Date },
 ): Promise<(BookingDetails & { session: SessionDetails })[]> {
   const direction = isUpcoming ? 'asc' : 'desc';
   let query = selectBookingDetails(db, userId)
@@ -55,17 +59,6 @@ export async function listBookingsOfUser(
     .select(sessionJson.as('session'))
     .where(sql<boolean>`(sessions.ends_at > ${now} and bookings.status <> 'cancelled')`, '=', isUpcoming);
   if (!isUpcoming) query = query.where(isWorthListing);
-  if (after) {
-    query = query.where(
-      sql`(sessions.starts_at, bookings.id)`,
-      isUpcoming ? '>' : '<',
-      sql`(${after.at}, ${after.id})`,
-    );
-  }
-  const rows = await query
-    .orderBy('sessions.startsAt', direction)
-    .orderBy('bookings.id', direction)
-    .limit(limit)
-    .execute();
+  const rows = await query.$call(pagedBy('sessions.startsAt', 'bookings.id', direction, paging)).execute();
   return rows.map((row) => ({ ...row, session: readSession(row.session) }));
 }

@@ -1,7 +1,5 @@
 import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { Row } from '../../core/tables';
-import { anyOf } from '../anyOf';
 import { spotsTaken } from '../sessions/details';
 import type { BookingRow } from './bookings';
 
@@ -25,18 +23,6 @@ export async function countSpotsTaken(db: Database, sessionId: string): Promise<
   return count;
 }
 
-export function lockPassesOfAll(db: Database, userIds: string[], studioId: string): Promise<Row<'subscriptions'>[]> {
-  return db
-    .selectFrom('subscriptions')
-    .selectAll()
-    .where('userId', '=', anyOf(userIds))
-    .where('studioId', '=', studioId)
-    .where('status', '<>', 'ended')
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-}
-
 export type Promotion = Pick<BookingRow, 'id' | 'status' | 'payMethod' | 'priceCents' | 'cancelsFreeUntilStart'> &
   Partial<Pick<BookingRow, 'subscriptionId' | 'tookCredit' | 'holdExpiresAt' | 'receiptCheckAt'>>;
 
@@ -57,12 +43,13 @@ export async function applyPromotions(db: Database, promotions: Promotion[]): Pr
   return rows;
 }
 
-/** Sessions where someone waits although the session has begun, or has a free spot. */
+/** Sessions where someone waits although the session has begun, or has a free spot. Soonest first. */
 export async function listSessionsWithIdleWaitlist(db: Database, now: Date): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     select id from sessions
     where id = any(array(select distinct session_id from bookings where status = 'waitlisted'))
       and (starts_at <= ${now} or ${spotsTaken} < capacity)
+    order by starts_at
   `.execute(db);
   return rows.map((row) => row.id);
 }

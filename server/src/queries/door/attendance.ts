@@ -26,14 +26,13 @@ export async function applyAttendance(
 }
 
 /** The sessions that ended by then and are not yet completed, oldest first. */
-export async function listUnclosedSessionIds(db: Database, endedBy: Date, limit: number): Promise<string[]> {
+export async function listUnclosedSessionIds(db: Database, endedBy: Date): Promise<string[]> {
   const rows = await db
     .selectFrom('sessions')
     .select('id')
     .where('status', '=', sql.lit('scheduled'))
     .where('endsAt', '<=', endedBy)
     .orderBy('endsAt')
-    .limit(limit)
     .execute();
   return rows.map((row) => row.id);
 }

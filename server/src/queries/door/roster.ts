@@ -14,6 +14,8 @@ function selectRosterRows(db: Database) {
       'bookings.sessionId',
       'bookings.status',
       'bookings.payMethod',
+      'bookings.subscriptionId',
+      'bookings.createdAt',
       'bookings.checkedInAt',
       'sessions.studioId',
       'sessions.title',

@@ -1,5 +1,6 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database';
-import type { NewRow, Row, RowChanges } from '../../core/tables';
+import type { NewRow, Row, RowChanges, Tables } from '../../core/tables';
 import { anyOf } from '../anyOf';
 
 export type SubscriptionRow = Row<'subscriptions'>;
@@ -8,18 +9,17 @@ export function insertPasses(db: Database, passes: NewRow<'subscriptions'>[]): P
   return db.insertInto('subscriptions').values(passes).returningAll().execute();
 }
 
+/** Always in the order of their ids, so that two transactions don't wait for each other. */
+function selectLocking(db: Database): SelectQueryBuilder<Tables, 'subscriptions', SubscriptionRow> {
+  return db.selectFrom('subscriptions').selectAll().orderBy('id').forNoKeyUpdate();
+}
+
 export function lockPass(db: Database, id: string): Promise<SubscriptionRow | undefined> {
-  return db.selectFrom('subscriptions').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+  return selectLocking(db).where('id', '=', id).executeTakeFirst();
 }
 
 export function lockPasses(db: Database, ids: string[]): Promise<SubscriptionRow[]> {
-  return db
-    .selectFrom('subscriptions')
-    .selectAll()
-    .where('id', '=', anyOf(ids))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  return selectLocking(db).where('id', '=', anyOf(ids)).execute();
 }
 
 /** The passes that haven't ended, of a person, a studio or both. */
@@ -27,13 +27,17 @@ export function lockCurrentPasses(
   db: Database,
   of: { userId: string; studioId?: string } | { studioId: string },
 ): Promise<SubscriptionRow[]> {
-  return db
-    .selectFrom('subscriptions')
-    .selectAll()
+  return selectLocking(db)
     .where((where) => where.and(of))
     .where('status', '<>', 'ended')
-    .orderBy('id')
-    .forNoKeyUpdate()
+    .execute();
+}
+
+export function lockCurrentPassesOfAll(db: Database, userIds: string[], studioId: string): Promise<SubscriptionRow[]> {
+  return selectLocking(db)
+    .where('userId', '=', anyOf(userIds))
+    .where('studioId', '=', studioId)
+    .where('status', '<>', 'ended')
     .execute();
 }
 

@@ -4,7 +4,7 @@ import type { NewRow, Row, RowChanges } from '../../core/tables';
 export type PlanRow = Row<'plans'>;
 
 /** The terms behind a vendor's price, with the plan as it is now. */
-export type Offer = Row<'planPrices'> & Pick<PlanRow, 'studioId' | 'kind' | 'retiredAt'> & { currency: string };
+export type PriceTerms = Row<'planPrices'> & Pick<PlanRow, 'studioId' | 'kind' | 'retiredAt'> & { currency: string };
 
 export function insertPlan(db: Database, plan: NewRow<'plans'>): Promise<PlanRow> {
   return db.insertInto('plans').values(plan).returningAll().executeTakeFirstOrThrow();
@@ -64,7 +64,7 @@ export async function insertPlanPrice(db: Database, price: NewRow<'planPrices'>)
 }
 
 /** Holds off the plan's retirement, so that a studio that is closing can't miss a pass that is being bought. */
-export function lockOffer(db: Database, providerPriceId: string): Promise<Offer | undefined> {
+export function lockPriceTerms(db: Database, providerPriceId: string): Promise<PriceTerms | undefined> {
   return db
     .selectFrom('planPrices')
     .innerJoin('plans', 'plans.id', 'planPrices.planId')

@@ -15,7 +15,7 @@ export interface Visitor {
 export async function listVisitors(db: Database, span: Span, periodStarts: Date[]): Promise<Visitor[]> {
   const { rows } = await sql<Visitor>`
     select array_agg(distinct ${bucketOf('sessions.startsAt', periodStarts)}) as periods,
-      ${isNewcomer(span.studioId, span.start)} as is_new
+      ${isNewcomer(span.studioId, span.from)} as is_new
     from sessions join bookings on bookings.session_id = sessions.id
     where ${isSessionIn(span)} and bookings.status = 'attended'
     group by bookings.user_id

@@ -4,7 +4,7 @@ import type { Span } from './span';
 
 export interface LedgerLine {
   at: Date;
-  kind: 'payment' | 'refund' | 'pending_refund';
+  kind: 'payment' | 'refund' | 'pending_refund' | 'failed_refund';
   paidCents: number;
   refundedCents: number;
   currency: string;
@@ -18,18 +18,20 @@ export interface LedgerLine {
 }
 
 /** Oldest first. A refund is a line at its own time, so that the books of a past month never change. */
-export async function listLedger(db: Database, { studioId, start, end }: Span): Promise<LedgerLine[]> {
+export async function listLedger(db: Database, { studioId, from, to }: Span): Promise<LedgerLine[]> {
   const { rows } = await sql<LedgerLine>`
     with line as (
       select id as payment_id, created_at as at, 'payment' as kind, amount_cents as paid_cents, 0 as refunded_cents
       from payments
-      where studio_id = ${studioId} and created_at >= ${start} and created_at < ${end}
+      where studio_id = ${studioId} and created_at >= ${from} and created_at < ${to}
       union all
       select payments.id, refunds.created_at,
-        case when exists (select from refund_payouts where refund_id = refunds.id) then 'refund' else 'pending_refund' end,
+        case (select has_failed from refund_payouts where refund_id = refunds.id)
+          when false then 'refund' when true then 'failed_refund' else 'pending_refund'
+        end,
         0, refunds.amount_cents
       from payments join refunds on refunds.payment_id = payments.id
-      where studio_id = ${studioId} and refunds.created_at >= ${start} and refunds.created_at < ${end}
+      where studio_id = ${studioId} and refunds.created_at >= ${from} and refunds.created_at < ${to}
     )
     select line.at, line.kind, line.paid_cents, line.refunded_cents, payments.currency, payments.provider_ref,
       users.id as client_id, users.display_name as client_name,

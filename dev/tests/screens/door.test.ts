@@ -96,7 +96,7 @@ test('with the camera blocked, the list still checks people in', async () => {
   const { studio } = await aClassToday();
   phone.cameraAccess = 'blocked';
   await openScanner(studio);
-  await findControl('Open settings');
+  await findControl("Open the phone's settings");
 
   await tap('Tick the list instead', 'Ana Alvarez');
 

@@ -55,7 +55,7 @@ interface Props {
 
 /** The arrows and Today, over the week's days: a tap goes to a day, and a swipe to another week. */
 export function WeekHeader({ monday, today, columns, onWeekChange, onDayPress }: Props): ReactNode {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'common']);
   const format = useFormat();
   const ends = [monday, addLocalDays(monday, 6)].map((day) => format.dateAs(day, { day: 'numeric', month: 'short' }));
 
@@ -76,7 +76,7 @@ export function WeekHeader({ monday, today, columns, onWeekChange, onDayPress }:
         <Text variant="strong" role="heading" aria-live="polite" className="flex-1">
           {ends.join(' – ')}
         </Text>
-        <Button kind="link" label={t('grid.today')} onPress={showToday} />
+        <Button kind="link" label={t('common:today')} onPress={showToday} />
         <IconButton icon="chevron-left" label={t('grid.previous')} onPress={() => turnBy(-7)} />
         <IconButton icon="chevron-right" label={t('grid.next')} onPress={() => turnBy(7)} />
       </View>

@@ -12,7 +12,7 @@ import { usePorts } from '../../providers/ports';
 function NoCamera({ isBlocked, askAgain }: { isBlocked: boolean; askAgain(): void }): ReactNode {
   const { t } = useTranslation(['door', 'common']);
   const action = isBlocked
-    ? { label: t('camera.openSettings'), onPress: () => void Linking.openSettings() }
+    ? { label: t('common:openSettings'), onPress: () => void Linking.openSettings() }
     : { label: t('camera.allow'), onPress: askAgain };
 
   return (

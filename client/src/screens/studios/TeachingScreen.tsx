@@ -8,8 +8,7 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { MenuGroup } from '../../components/menus/MenuGroup';
 import { InfoRow, LinkRow } from '../../components/menus/rows';
-import { useFormat } from '../../core/format';
-import { localStartOf } from '../../core/wallClock';
+import { useDayHeading } from '../../components/sessions/useDayHeading';
 import { useTeachingSchedule } from '../../hooks/sessions';
 import { useInvitations } from '../../hooks/studios';
 import { useMe, useUpdateMe } from '../../hooks/users';
@@ -53,8 +52,8 @@ function BecomeTeacher(): ReactNode {
 }
 
 function TeachingSchedule(): ReactNode {
-  const { t } = useTranslation('studios');
-  const format = useFormat();
+  const { t } = useTranslation(['studios', 'common']);
+  const dayHeading = useDayHeading();
   const { navigate } = useNavigation();
   const me = useMe();
   const [when, setWhen] = useState<TeachingQuery['when']>('upcoming');
@@ -78,7 +77,7 @@ function TeachingSchedule(): ReactNode {
         />
       </MenuGroup>
       <Segments
-        options={PERIODS.map((value) => ({ value, label: t(`teaching.${value}`) }))}
+        options={PERIODS.map((value) => ({ value, label: t(`common:${value}`) }))}
         value={when}
         onChange={(picked) => setWhen(picked)}
       />
@@ -90,7 +89,7 @@ function TeachingSchedule(): ReactNode {
       <PagedList
         from={schedule}
         header={header}
-        groupOf={(session) => format.day(localStartOf(session))}
+        groupOf={dayHeading}
         empty={{ icon: 'calendar-blank-outline', text: t(`teaching.empty.${when}`) }}
         renderItem={(session) => (
           <StaffSessionCard

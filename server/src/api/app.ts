@@ -56,6 +56,8 @@ export async function createApi(context: Context): Promise<FastifyInstance> {
   app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerOf(schema));
   app.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
   app.decorateRequest('caller', null);
+  // A phone's HTTP cache would keep personal replies past the sign-out.
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   answerErrors(app, context.log);
   logRequests(app, context.log);
 

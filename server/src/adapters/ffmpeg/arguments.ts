@@ -6,6 +6,14 @@ import { INPUT_OPTIONS } from './run';
 const MAX_SHORT_SIDE = 720;
 const MAX_FRAME_RATE = 60;
 
+// More threads cost more processor time in all, and a worker encodes several videos at once anyway.
+const FEW_THREADS = ['-threads', '1', '-filter_complex_threads', '1'];
+
+// A short look-ahead saves many bits for little work. Searching for cuts and fades doesn't, in one take of a dance.
+const X264_PARAMETERS = 'mbtree=1:rc-lookahead=5:b-adapt=0:scenecut=0:weightp=0:weightb=0:chroma-me=0:partitions=none';
+
+const STEREO_AAC = ['-c:a', 'aac', '-aac_coder', 'fast', '-ac', '2', '-b:a', '128k'];
+
 // 203 nits is HDR's reference white. Mobius leaves most tones below it as they are, and rolls the highlights off.
 const TONE_MAPPING = [
   'zscale=t=linear:npl=203',
@@ -42,7 +50,7 @@ function pictureFilters(source: Source): string {
 
 function soundOptions({ audioIndex }: Source): string[] {
   if (audioIndex === null) return [];
-  return ['-map', `0:${audioIndex}`, '-af', 'aresample=async=1:first_pts=0', '-c:a', 'aac', '-ac', '2', '-b:a', '128k'];
+  return ['-map', `0:${audioIndex}`, '-af', 'aresample=async=1:first_pts=0', ...STEREO_AAC];
 }
 
 /** One run of ffmpeg writes the video and its thumbnail, and prints its progress. */
@@ -58,11 +66,12 @@ export function encoderArguments(source: Source, request: EncodingRequest): stri
 
   return [
     ['-nostdin', '-y', '-progress', 'pipe:1', ...INPUT_OPTIONS],
+    FEW_THREADS,
     request.trimStartSec > 0 ? ['-ss', request.trimStartSec.toFixed(3)] : [],
     ['-i', request.originalPath, '-filter_complex', graph.join(';')],
 
-    ['-map', '[video]', '-c:v', 'libx264', '-preset', 'superfast', '-crf', '23'],
-    ['-x264-params', 'mbtree=1:rc-lookahead=10', '-maxrate', `${megabits}M`, '-bufsize', `${2 * megabits}M`],
+    ['-map', '[video]', '-c:v', 'libx264', '-preset', 'superfast', '-crf', '23', '-threads', '2'],
+    ['-x264-params', X264_PARAMETERS, '-maxrate', `${megabits}M`, '-bufsize', `${2 * megabits}M`],
     // A keyframe every second keeps loops and steps quick.
     ['-force_key_frames', 'expr:gte(t,n_forced)'],
     soundOptions(source),

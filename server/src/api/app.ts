@@ -7,6 +7,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { z } from 'zod';
 import type { Context } from '../core/context';
 import { guard } from '../middleware/access';
+import { parseBodies } from '../middleware/bodies';
 import { answerErrors } from '../middleware/errors';
 import { logRequests } from '../middleware/requestLog';
 import type { Endpoint } from './endpoint';
@@ -54,7 +55,7 @@ export async function createApi(context: Context): Promise<FastifyInstance> {
   const app = Fastify({ bodyLimit: MAX_JSON_BYTES, trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerOf(schema));
-  app.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  parseBodies(app);
   app.decorateRequest('caller', null);
   // A phone's HTTP cache would keep personal replies past the sign-out.
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));

@@ -31,3 +31,17 @@ test('there are at least 30 styles', async () => {
 
   expect(items.length).toBeGreaterThanOrEqual(30);
 });
+
+test('a request without a body may still call itself JSON', async () => {
+  const ana = await aPerson();
+
+  const reply = await ana.fetch('/me/picture', { method: 'DELETE', headers: { 'content-type': 'application/json' } });
+
+  expect(reply.status).toBe(200);
+});
+
+test('no cache may keep a personal reply', async () => {
+  const reply = await (await aPerson()).fetch('/me');
+
+  expect(reply.headers.get('cache-control')).toBe('no-store');
+});

@@ -12,6 +12,7 @@ import { aStudio } from '@eightcount/dev/tests/builders/studios';
 import { breakdownsSeenBy, publishBreakdown } from '@eightcount/dev/tests/builders/training';
 import { aCreator, anUpload, aReadyVideo } from '@eightcount/dev/tests/builders/videos';
 import { beforeEach, expect, test } from 'vitest';
+import { aPhotoForm } from '../users/photo';
 
 let creator, dancer, moderator;
 
@@ -198,6 +199,22 @@ test("a stopped account can't comment, upload or publish a breakdown", async () 
     publishBreakdown(creator, video),
   ]);
   expect(outcomes.map((each) => each.reason?.code)).toEqual(Array(3).fill('posting_stopped'));
+});
+
+test("a stopped account can't put up a new name, bio or picture, for a studio either", async () => {
+  const params = { id: (await aStudio({ owner: creator })).id };
+  const photo = await aPhotoForm();
+
+  await stop(creator);
+
+  const outcomes = await Promise.allSettled([
+    creator.call(userRoutes.update, { body: { displayName: 'Rude Word' } }),
+    creator.call(studioRoutes.update, { params, body: { bio: 'Buy followers here' } }),
+    creator.send(userRoutes.setPicture, {}, photo),
+    creator.send(studioRoutes.setPicture, { params }, photo),
+    aStudio({ owner: creator }),
+  ]);
+  expect(outcomes.map((each) => each.reason?.code)).toEqual(Array(5).fill('posting_stopped'));
 });
 
 test("a stopped account's breakdowns become private", async () => {

@@ -41,7 +41,3 @@ export async function withStoredPicture<Result>(
     });
   });
 }
-
-export function storePicture(context: Context, original: Buffer, size: Size): Promise<string | null> {
-  return withStoredPicture(context, original, size, async (_, key) => key);
-}

@@ -1,4 +1,10 @@
-import { payAtVendor, reloadBooking, verifyPayment } from '@eightcount/dev/tests/builders/bookings';
+import {
+  cancelBooking,
+  payAtVendor,
+  payByCard,
+  reloadBooking,
+  verifyPayment,
+} from '@eightcount/dev/tests/builders/bookings';
 import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { addHours } from 'date-fns';
@@ -81,6 +87,16 @@ test('of two receipts for one booking, the first buys the ticket and the second 
 
   expect(await reloadBooking(dancer, hold)).toMatchObject({ status: 'confirmed' });
   expect(server.billing.refunds).toMatchObject([second]);
+});
+
+test('cancelling a ticket that was paid for twice refunds each payment once', async () => {
+  const { dancer, hold } = await aHold();
+  await payByCard(dancer, hold);
+  await payByCard(dancer, hold);
+
+  await cancelBooking(dancer, hold);
+
+  expect(await refundsPaid()).toEqual([1500, 1500]);
 });
 
 test('a charge that timed out on the phone is refunded once the retry has bought the ticket', async () => {

@@ -54,6 +54,7 @@ export function SessionBlock({ session, height, onPress }: SessionBlockProps): R
         <Text
           {...BLOCK_TEXT}
           numberOfLines={lineCount - facts.length}
+          android_hyphenationFrequency="normal"
           className={slot === 'cancelled' ? 'line-through' : ''}
         >
           {title}

@@ -57,7 +57,8 @@ interface Props {
 export function WeekHeader({ monday, today, columns, onWeekChange, onDayPress }: Props): ReactNode {
   const { t } = useTranslation(['sessions', 'common']);
   const format = useFormat();
-  const ends = [monday, addLocalDays(monday, 6)].map((day) => format.dateAs(day, { day: 'numeric', month: 'short' }));
+  const [first, last] = [monday, addLocalDays(monday, 6)].map((day) => format.dateAs(day, { month: 'short' }));
+  const title = first === last ? format.dateAs(monday, { month: 'short', year: 'numeric' }) : `${first} – ${last}`;
 
   const turnBy = (days: number): void => onWeekChange(addLocalDays(monday, days));
   const showToday = (): void => (monday === mondayOf(today) ? onDayPress(today) : onWeekChange(mondayOf(today)));
@@ -74,7 +75,7 @@ export function WeekHeader({ monday, today, columns, onWeekChange, onDayPress }:
     <>
       <View className="flex-row items-center pl-4 pr-1">
         <Text variant="strong" role="heading" aria-live="polite" className="flex-1">
-          {ends.join(' – ')}
+          {title}
         </Text>
         <Button kind="link" label={t('common:today')} onPress={showToday} />
         <IconButton icon="chevron-left" label={t('grid.previous')} onPress={() => turnBy(-7)} />

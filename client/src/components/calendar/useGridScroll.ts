@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import { dateOf, timeOf } from '../../core/wallClock';
-import { heightOf, minuteOfDay, type Column, type GridSession } from './dayLayout';
+import { HOUR_HEIGHT, minuteOfDay, type Column, type GridSession } from './dayLayout';
 
 interface GridScroll {
   hourScroller: RefObject<ScrollView | null>;
@@ -20,7 +20,8 @@ export function useGridScroll(columns: Column<GridSession>[], firstHour: number,
     const onwards = columns.filter(({ day }) => day >= dateOf(local));
     const minute = timeOf(local) ? minuteOfDay(local) : onwards.flatMap(({ blocks }) => blocks)[0]?.start;
     dayScroller.current?.scrollTo({ x: onwards[0]?.left, animated });
-    if (minute !== undefined) hourScroller.current?.scrollTo({ y: heightOf(minute - firstHour * 60), animated });
+    if (minute === undefined) return;
+    hourScroller.current?.scrollTo({ y: (Math.floor(minute / 60) - firstHour) * HOUR_HEIGHT, animated });
   }
 
   const open = useEffectEvent(() => show(opensAt, false));

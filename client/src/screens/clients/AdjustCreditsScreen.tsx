@@ -1,5 +1,6 @@
 import { creditAdjustment, type CreditAdjustment } from '@eightcount/contract/schemas/clients';
 import { creditCount, type Pass } from '@eightcount/contract/schemas/plans';
+import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -14,13 +15,14 @@ import { useAdjustCredits, useClientPass } from '../../hooks/clients';
 import type { ScreenProps } from '../../routes/params';
 
 /** The number pad has no minus key, so the sign is picked. */
-const adjustmentForm = z
-  .object({ sign: z.literal([1, -1]), credits: creditCount, reason: creditAdjustment.shape.reason })
-  .transform(({ sign, credits, reason }): CreditAdjustment => ({ delta: sign * credits, reason }));
+const adjustmentForm = creditAdjustment
+  .omit({ delta: true })
+  .extend({ sign: z.literal([1, -1]), credits: creditCount })
+  .transform(({ sign, credits, ...rest }): CreditAdjustment => ({ ...rest, delta: sign * credits }));
 
 function AdjustmentForm({ pass, onSaved }: { pass: Pass; onSaved(): void }): ReactNode {
   const { t } = useTranslation(['clients', 'plans', 'common']);
-  const form = useSchemaForm(adjustmentForm, { sign: 1, credits: 1, reason: '' });
+  const form = useSchemaForm(adjustmentForm, { id: randomUUID(), sign: 1, credits: 1, reason: '' });
   const adjust = useAdjustCredits(pass);
   const signs = [
     { value: 1, label: t('adjust.add') },

@@ -1,6 +1,7 @@
 import { addLocalDays } from '@eightcount/contract/rules/localDates';
 import { daysOf } from '@eightcount/contract/rules/passes';
 import type { NewClientPass } from '@eightcount/contract/schemas/clients';
+import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,16 @@ import { useStudioPlans } from '../../hooks/plans';
 const USUAL_DAYS = 30;
 const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
 
+/** Its id keeps a second try, after a lost reply, from granting twice. */
 export function blankGrant(): NewClientPass {
-  return { kind: 'pack', name: '', credits: USUAL_CREDITS, endsOn: addLocalDays(today(), USUAL_DAYS), reason: '' };
+  return {
+    id: randomUUID(),
+    kind: 'pack',
+    name: '',
+    credits: USUAL_CREDITS,
+    endsOn: addLocalDays(today(), USUAL_DAYS),
+    reason: '',
+  };
 }
 
 /** What is granted, for either of the forms that say to whom. */

@@ -29,6 +29,8 @@ interface DataOptions {
   keepPrevious?: boolean;
   /** Reloads only when asked to, as a feed that must not jump. */
   isSteady?: boolean;
+  /** Something that is always mounted reloads it, so a new reader need not. */
+  isKeptFresh?: boolean;
   refreshEveryMs?: number;
 }
 
@@ -36,12 +38,13 @@ export function keyOf<R extends Route>({ route }: Call<R>, input?: InputOf<R> | 
   return input === undefined ? [route.path] : [route.path, input];
 }
 
-function toQueryOptions({ keepOffline, keepPrevious, isSteady, refreshEveryMs }: DataOptions): object {
+function toQueryOptions({ keepOffline, keepPrevious, isSteady, isKeptFresh, refreshEveryMs }: DataOptions): object {
   return {
     meta: { keepOffline, isSteady },
     refetchInterval: refreshEveryMs,
     ...(keepOffline && { gcTime: Infinity }),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...(isKeptFresh && { refetchOnMount: false }),
     ...(isSteady && { staleTime: Infinity }),
   };
 }

@@ -63,7 +63,7 @@ export function Tabs(): ReactNode {
       <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Tickets" component={TicketsScreen} />
-      <Tab.Screen name="Me" component={MeScreen} options={{ tabBarBadge: unread || undefined }} />
+      <Tab.Screen name="Me" component={MeScreen} options={{ tabBarBadge: unread > 99 ? '99+' : unread || undefined }} />
     </Tab.Navigator>
   );
 }

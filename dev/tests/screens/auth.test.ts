@@ -1,11 +1,14 @@
+import { linkUrl } from '@eightcount/contract/links';
 import { authRoutes } from '@eightcount/contract/routes/auth';
 import { userRoutes } from '@eightcount/contract/routes/users';
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
+import { bookByCard } from '../builders/bookings';
 import { aPerson } from '../builders/people';
 import { newestCodeFor, setOutages } from '../builders/server';
-import { closeApp, openApp } from '../support/app';
-import { findControl, findText, tap, type } from '../support/hands';
+import { aSession, aStudio } from '../builders/studios';
+import { closeApp, openApp, setAirplaneMode } from '../support/app';
+import { answerAlert, findControl, findText, tap, type } from '../support/hands';
 
 const ANA = 'ana@example.com';
 
@@ -82,4 +85,62 @@ test('signing out everywhere on another phone returns this one to the welcome sc
   await otherPhone.call(authRoutes.signOutEverywhere);
 
   expect(await findControl('Send code')).toBeOnTheScreen();
+});
+
+async function signOutBeforeTheAccountLoads(person) {
+  setAirplaneMode(true);
+  openApp({ as: person });
+  await tap('Sign out');
+  await answerAlert('Sign out');
+}
+
+test('someone whose account won’t load can still sign out', async () => {
+  await signOutBeforeTheAccountLoads(await aPerson());
+
+  expect(await findControl('Send code')).toBeOnTheScreen();
+});
+
+test('a sign-out in airplane mode ends the token once the phone is back online', async () => {
+  const ana = await aPerson();
+  await signOutBeforeTheAccountLoads(ana);
+  await findControl('Send code');
+  await closeApp();
+
+  setAirplaneMode(false);
+  openApp();
+
+  await waitFor(() => expect(ana.call(userRoutes.me)).rejects.toThrow('signed_out'));
+});
+
+test('a ticket that arrives after the phone’s clock was set back opens offline', async () => {
+  const ana = await aPerson();
+  const session = await aSession(await aStudio());
+  const anHourAhead = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + 3_600_000);
+  openApp({ as: ana });
+  await tap('Tickets');
+
+  anHourAhead.mockRestore();
+  await bookByCard(ana, session);
+  await findControl(/House Foundations/);
+  await closeApp();
+  setAirplaneMode(true);
+  openApp();
+  await tap('Tickets');
+
+  expect(await findControl(/House Foundations/)).toBeOnTheScreen();
+});
+
+test('a screen that crashes leaves the way back open', async () => {
+  const session = await aSession(await aStudio());
+  const log = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  function BrokenMap() {
+    throw new Error('No map');
+  }
+  openApp({ as: await aPerson(), link: linkUrl('Session', session.id), ports: { maps: { Map: BrokenMap } } });
+  await findText('Something went wrong. Please try again.');
+  log.mockRestore();
+
+  await tap('Back');
+
+  expect(await findControl('Tickets')).toBeOnTheScreen();
 });

@@ -245,14 +245,14 @@ test('a teacher’s schedule leads to the roster', async () => {
 });
 
 test('Tuesday 19:00 in Chicago in January, seen from Berlin, adds Wednesday 02:00 as the viewer’s own time', async () => {
-  await setServerTime(new Date('2027-01-04T12:00:00Z'));
+  await setServerTime(new Date('2026-01-05T12:00:00Z'));
   const studio = await aStudio({ timezone: 'America/Chicago' });
-  await aSession(studio, { localStart: '2027-01-12T19:00', teacherId: studio.owner.id });
+  await aSession(studio, { localStart: '2026-01-13T19:00', teacherId: studio.owner.id });
   const phoneInBerlin = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-60);
 
   openApp({ as: studio.owner, link: linkUrl('Teaching') });
 
-  await findText(/^Tue,? 12 Jan$/).finally(() => phoneInBerlin.mockRestore());
+  await findText(/^Tuesday,? 13 January/).finally(() => phoneInBerlin.mockRestore());
   expect(screen.getByText(/^19:00/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Wed,? 13 Jan, 0?2:00 your time$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Wed,? 14 Jan, 0?2:00 your time$/)).toBeOnTheScreen();
 });

@@ -57,7 +57,13 @@ async function main(): Promise<void> {
   console.log('Sign-in codes appear here. Press w for the browser preview.\n');
   server.mailbox.onMail = (mail) => console.log(`Mail to ${mail.to}: ${signInCodeIn(mail) ?? mail.subject}`);
 
-  const env = { ...process.env, EXPO_PUBLIC_API_PORT: port, EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
+  const env = {
+    ...process.env,
+    EXPO_PUBLIC_API_PORT: port,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_NO_TYPESCRIPT_SETUP: '1',
+  };
   const expo = spawn('expo', ['start', ...expoArguments], { cwd: DEV_DIR, env, stdio: 'inherit' });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   await once(expo, 'exit');

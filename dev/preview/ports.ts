@@ -1,4 +1,5 @@
 import './standIns/browser.css';
+import './standIns/connection';
 import type { Ports } from '@eightcount/client/src/ports';
 import { createFakeBilling, OUTCOME_LABELS } from '../billing.fake';
 import { createFakePush } from '../push.fake';

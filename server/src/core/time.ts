@@ -1,5 +1,5 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
-import { addMinutes } from 'date-fns';
+import { tzOffset } from '@date-fns/tz';
+import { addHours, addMinutes, subMinutes } from 'date-fns';
 import { Refusal } from './refusal';
 import { remembered } from './remembered';
 
@@ -23,10 +23,17 @@ export function utcOffsetMin(timezone: string, at: Date): number {
   return offsetIn(`${timezone} ${Math.floor(at.getTime() / QUARTER_HOUR_MS)}`);
 }
 
-/** The moment when a wall clock in `timezone` shows `2027-03-23T19:00`, or the day `2027-03-23` begins. */
+/**
+ * The moment when a wall clock in `timezone` shows `2027-03-23T19:00`, or the day `2027-03-23` begins. A time that the
+ * clocks show twice is the first, and one that they skip moves on. Not `TZDate`: around a change of clocks, its answer
+ * depends on the server's own zone.
+ */
 export function fromWallClock(local: string, timezone: string): Date {
-  const [year = 0, month = 1, day = 1, hour = 0, minute = 0] = local.split(/[-T:]/).map(Number);
-  return new Date(new TZDate(year, month - 1, day, hour, minute, timezone).getTime());
+  const asIfUtc = new Date(local.includes('T') ? `${local}Z` : local);
+  const before = utcOffsetMin(timezone, addHours(asIfUtc, -24));
+  const after = utcOffsetMin(timezone, addHours(asIfUtc, 24));
+  const fitting = [before, after].find((offset) => utcOffsetMin(timezone, subMinutes(asIfUtc, offset)) === offset);
+  return subMinutes(asIfUtc, fitting ?? before);
 }
 
 /** What a wall clock in `timezone` shows at that moment, as `2027-03-23T19:00`. */

@@ -5,25 +5,18 @@ import { colorScheme } from 'nativewind';
 import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import type { Ports } from '../ports';
-import { finishSignOuts } from '../services/signOut';
+import { keepFinishingSignOuts } from '../services/signOut';
 import { keepTokenIn, restoreLastRun, watchConnection } from '../services/start';
-import { useAuthStore } from '../stores/auth';
-import { useIsOnline } from '../stores/connection';
 import { usePreferences } from '../stores/preferences';
 import type { Scheme } from '../theme/colors';
 
 export function useStartedServices(ports: Ports): boolean {
   const [isStarted, setIsStarted] = useState(false);
-  const isOnline = useIsOnline();
-  const token = useAuthStore((state) => state.token);
 
   useEffect(() => watchConnection(), []);
   useEffect(() => void restoreLastRun(ports).then(() => setIsStarted(true)), [ports]);
   useEffect(() => (isStarted ? keepTokenIn(ports.secureStore) : undefined), [isStarted, ports]);
-  // A new sign-in, too, shows that the server is back in reach.
-  useEffect(() => {
-    if (isStarted && isOnline) void finishSignOuts(ports.secureStore);
-  }, [isStarted, isOnline, token, ports]);
+  useEffect(() => (isStarted ? keepFinishingSignOuts(ports.secureStore) : undefined), [isStarted, ports]);
   return isStarted;
 }
 

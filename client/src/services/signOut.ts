@@ -6,7 +6,7 @@ import { authorizationHeader, http } from './api';
 
 const UNREVOKED_KEY = 'unrevoked-tokens';
 
-/** True once the server no longer knows the token. It passes `send` by, which speaks for whoever is signed in now. */
+/** True once the server no longer knows the token. `send` won't do, since it speaks for whoever is signed in now. */
 async function revoke(token: string): Promise<boolean> {
   if (!useConnectionStore.getState().isOnline) return false;
   const { method, path: url } = authRoutes.signOut;
@@ -22,7 +22,7 @@ async function changeUnrevoked(secureStore: SecureStore, change: (tokens: string
   await secureStore.set(UNREVOKED_KEY, JSON.stringify(change(await unrevokedTokens(secureStore))));
 }
 
-/** The phone forgets the account even when the server can't be told. `finishSignOuts` then tells it later. */
+/** The phone forgets the account even when the server can't be told, and keeps only the token, to revoke it later. */
 export async function signOut(secureStore: SecureStore): Promise<void> {
   const { token } = useAuthStore.getState();
   try {
@@ -32,8 +32,16 @@ export async function signOut(secureStore: SecureStore): Promise<void> {
   }
 }
 
-export async function finishSignOuts(secureStore: SecureStore): Promise<void> {
+async function finishSignOuts(secureStore: SecureStore): Promise<void> {
   for (const token of await unrevokedTokens(secureStore)) {
     if (await revoke(token)) await changeUnrevoked(secureStore, (tokens) => tokens.filter((each) => each !== token));
   }
+}
+
+/** Tries now, and whenever the connection or the sign-in changes. Gives a function that stops this. */
+export function keepFinishingSignOuts(secureStore: SecureStore): () => void {
+  const attempt = (): void => void finishSignOuts(secureStore);
+  const stops = [useConnectionStore.subscribe(attempt), useAuthStore.subscribe(attempt)];
+  attempt();
+  return () => stops.forEach((stop) => stop());
 }

@@ -31,10 +31,16 @@ export function useTicket(id: string): Pick<Data<Booking>, 'data' | 'error' | 'r
   return { data: isFresh(reply) ? reply.data : (kept ?? reply.data), error: reply.error, refetch: reply.refetch };
 }
 
-/** The user's active booking of a session, with the same fallback. */
+/** The phone's copy of the user's booking of a session. It costs no request. */
+export function useKeptBookingOf(sessionId: string | undefined): Booking | undefined {
+  const tickets = usePagedData(bookingService.list, UPCOMING, { keepOffline: true, isKeptFresh: true });
+  return tickets.data?.find((booking) => booking.sessionId === sessionId);
+}
+
+/** The user's active booking of a session, with the phone's copy as its fallback. */
 export function useBookingOfSession(sessionId: string): Booking | null {
   const reply = useData(bookingService.ofSession, { params: { id: sessionId } });
-  const kept = useUpcomingTickets().data?.find((booking) => booking.sessionId === sessionId);
+  const kept = useKeptBookingOf(sessionId);
   return (isFresh(reply) ? reply.data?.booking : kept) ?? null;
 }
 

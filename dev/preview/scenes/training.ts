@@ -19,6 +19,8 @@ export const trainingScenes: Scene[] = [
       await shoot('training-section-name');
       await tap('Save');
       await shoot('training-sections');
+      await tap('Close', 'More');
+      await shoot('training-menu');
       await tap('Close', 'Hide controls');
       await shoot('training-full-screen');
     },

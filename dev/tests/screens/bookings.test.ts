@@ -8,6 +8,7 @@ import { aPerson, somePeople } from '../builders/people';
 import { aDancerWithPack, creditsLeft } from '../builders/plans';
 import { runJobs, setServerTime } from '../builders/server';
 import { aSession, aStudio, aWeeklyClass } from '../builders/studios';
+import { aReadyVideo } from '../builders/videos';
 import { closeApp, openApp, setAirplaneMode } from '../support/app';
 import { answerAlert, findText, tap } from '../support/hands';
 import { phone } from '../support/phone';
@@ -105,6 +106,18 @@ describe('a ticket', () => {
   test('takes the place of the Book button on its session', async () => {
     const { session, dancer } = await aCardTicket();
     openApp({ as: dancer, link: linkUrl('Session', session.id) });
+
+    await tap('Show ticket');
+
+    expect(await findCode()).toBeOnTheScreen();
+  });
+
+  test('takes the place of the Book button on its video', async () => {
+    const [studio, dancer] = await Promise.all([aStudio(), aPerson()]);
+    const session = await aSession(studio);
+    await aReadyVideo(studio.owner, { sessionId: session.id });
+    await bookByCard(dancer, session);
+    openApp({ as: dancer });
 
     await tap('Show ticket');
 

@@ -80,7 +80,7 @@ test('the clock runs without redrawing the video or the controls', async () => {
 
   watch(3.1);
 
-  expect(await findText('0:03 / 0:16')).toBeOnTheScreen();
+  expect(screen.getByText('0:03 / 0:16')).toBeOnTheScreen();
   expect(drawn().map((props, index) => props === before[index])).toEqual([true, true]);
 });
 

@@ -54,7 +54,12 @@ export function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>): ReactNo
     <>
       <FailureNotice error={updateMe.error} />
       {step === 'roles' ? (
-        <Button label={t('firstRun.finish')} isBusy={updateMe.isPending} onPress={finish} />
+        <>
+          <Text variant="detail" className="text-center">
+            {t('firstRun.termsNote')}
+          </Text>
+          <Button label={t('firstRun.finish')} isBusy={updateMe.isPending} onPress={finish} />
+        </>
       ) : (
         <Button label={t('common:next')} onPress={next} />
       )}
@@ -91,7 +96,7 @@ export function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>): ReactNo
       {step === 'roles' && (
         <>
           <RolePicker value={roles} onChange={(picked) => form.setValue('roles', picked)} />
-          <MenuGroup note={t('firstRun.termsNote')}>
+          <MenuGroup>
             <LinkRow
               icon="file-document-outline"
               label={t('firstRun.terms')}

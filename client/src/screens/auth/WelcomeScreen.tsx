@@ -21,10 +21,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const submit = form.handleSubmit(({ email }) =>
     requestCode.mutate(email, {
       onSettled(_, error) {
+        const refusal = error && failureCode(error);
         // "Too soon" means that a code is already on its way.
-        if (error && failureCode(error) !== 'code_too_soon') return;
+        if (!refusal || refusal === 'code_too_soon') navigation.navigate('Code', { email });
+        else if (refusal === 'invalid_input') form.setError('email', { message: t('welcome.undeliverable') });
+        else return;
         requestCode.reset();
-        navigation.navigate('Code', { email });
       },
     }),
   );

@@ -29,7 +29,7 @@ export function PaymentFacts({ booking }: { booking: Booking }): ReactNode {
         <InfoRow
           icon="cash-refund"
           label={t(`refund.${refund.status}Amount`, { amount: format.money(refund.amountCents, session.currency) })}
-          detail={t(isTicket ? 'refund.extraNote' : `refund.${refund.status}Note`)}
+          detail={t(isTicket && refund.status !== 'failed' ? 'refund.extraNote' : `refund.${refund.status}Note`)}
         />
       )}
     </MenuGroup>

@@ -23,8 +23,10 @@ export function ReviewCaseScreen({ navigation, route }: ScreenProps<'ReviewCase'
   const decide = useDecideCase(id);
   const [reason, setReason] = useState(reasons[0]?.reason ?? 'other');
   const [removesContent, setRemovesContent] = useState(true);
+  const [removesName, setRemovesName] = useState(false);
   const [stopsPosting, setStopsPosting] = useState(false);
-  const chosen = { reason, removesContent, stopsPosting };
+  const chosen = { reason, removesContent, removesName, stopsPosting };
+  const nameEffect = t('review.removeNameDetail', { name: content?.name ?? content?.author.displayName });
 
   function send(decision: Verdict | null): void {
     decide.mutate(decision, {
@@ -36,7 +38,11 @@ export function ReviewCaseScreen({ navigation, route }: ScreenProps<'ReviewCase'
   }
 
   async function askToUphold(): Promise<void> {
-    const effects = [removesContent && t('review.removalIsFinal'), stopsPosting && t('review.stopDetail')];
+    const effects = [
+      removesContent && t('review.removalIsFinal'),
+      removesName && nameEffect,
+      stopsPosting && t('review.stopDetail'),
+    ];
     const message = effects.filter(Boolean).join(' ');
     if (await confirm({ title: t('review.question'), message, confirmLabel: t('review.confirm') })) send(chosen);
   }
@@ -69,6 +75,12 @@ export function ReviewCaseScreen({ navigation, route }: ScreenProps<'ReviewCase'
         <>
           <MenuGroup title={t('review.decision')}>
             <SwitchRow label={t(`review.remove.${kind}`)} isOn={removesContent} onChange={setRemovesContent} />
+            <SwitchRow
+              label={t('review.removeName')}
+              detail={nameEffect}
+              isOn={removesName}
+              onChange={setRemovesName}
+            />
             {!content.isPostingStopped && (
               <SwitchRow
                 label={t('review.stop')}

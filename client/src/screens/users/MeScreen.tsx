@@ -17,7 +17,7 @@ import { useMe } from '../../hooks/users';
 
 /** How many things wait behind a row. */
 function Waiting({ count = 0 }: { count?: number }): ReactNode {
-  return count > 0 && <Badge tone="accent" label={String(count)} />;
+  return count > 0 && <Badge tone="accent" label={count > 99 ? '99+' : String(count)} />;
 }
 
 export function MeScreen(): ReactNode {
@@ -39,9 +39,7 @@ export function MeScreen(): ReactNode {
       >
         <Avatar name={me.displayName} url={me.avatarUrl} size={64} />
         <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
-            {me.displayName}
-          </Text>
+          <Text variant="heading">{me.displayName}</Text>
           <Text variant="detail" numberOfLines={1}>
             {me.city || me.email}
           </Text>

@@ -2,6 +2,7 @@ import type { OwnVideo } from '@eightcount/contract/schemas/videos';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Badge } from '../../../components/text/Badge';
@@ -66,12 +67,13 @@ export function OwnVideoCard({ video }: { video: OwnVideo }): ReactNode {
       footer={failure}
     >
       <Text variant="detail" numberOfLines={2}>
-        {linkedSession ? `${linkedSession.title} · ${format.day(localStartOf(linkedSession))}` : t('mine.notLinked')}
+        {linkedSession ? `${format.day(localStartOf(linkedSession))} · ${linkedSession.title}` : t('mine.notLinked')}
       </Text>
       {status === 'ready' && (
-        <Text variant="detail">
-          {t('mine.likes', { count: likeCount })} · {t('mine.comments', { count: commentCount })}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-3">
+          <Text variant="detail">{t('mine.likes', { count: likeCount })}</Text>
+          <Text variant="detail">{t('mine.comments', { count: commentCount })}</Text>
+        </View>
       )}
       <Badge tone={TONES[status]} label={t(`mine.status.${status}`)} />
     </VideoRow>

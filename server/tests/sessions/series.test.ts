@@ -29,6 +29,12 @@ test('an hour that the clocks skip shifts only that one date', async () => {
   expect(localStarts(dates).slice(0, 3)).toEqual(['2027-03-21T02:30', '2027-03-28T03:30', '2027-04-04T02:30']);
 });
 
+test('an hour that the clocks show twice means the first', async () => {
+  const session = await aSession(studio, { localStart: '2027-10-31T02:30' });
+
+  expect(session).toMatchObject({ startsAt: '2027-10-31T00:30:00.000Z', utcOffsetMin: 120 });
+});
+
 test('a series begins with eight dates, and gains none before the first is over', async () => {
   await tuesdays();
 

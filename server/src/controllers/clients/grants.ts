@@ -5,7 +5,6 @@ import type { Pass } from '@eightcount/contract/schemas/plans';
 import type { Context } from '../../core/context';
 import { readCursor, toPage } from '../../core/paging';
 import { orNotFound, Refusal } from '../../core/refusal';
-import { remembered } from '../../core/remembered';
 import { fromWallClock } from '../../core/time';
 import { inTransaction, type Transaction } from '../../core/transaction';
 import {
@@ -60,14 +59,12 @@ async function leaveAtAddresses(tx: Transaction, studioId: string, grants: Typed
 
 export function grantImportedPasses(tx: Transaction, studio: StudioRow, passes: ImportedPass[]): Promise<void> {
   const now = tx.clock.now();
-  // An import has thousands of rows and few dates, and zone arithmetic is slow.
-  const endOf = remembered((endsOn) => endOfGrant(endsOn, studio.timezone, now));
   const grants = passes.map(({ endsOn, ...pass }) => ({
     ...pass,
     id: randomUUID(),
     note: null,
     isImported: true,
-    periodEnd: endOf(endsOn),
+    periodEnd: endOfGrant(endsOn, studio.timezone, now),
   }));
   return leaveAtAddresses(tx, studio.id, grants);
 }

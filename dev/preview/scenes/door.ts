@@ -64,7 +64,7 @@ export const doorScenes: Scene[] = [
       await shoot('door-roster-waitlist');
       await tap('Add a walk-in');
       await shoot('door-walk-in');
-      await type('Find a client', 'Dana');
+      await type('Search clients', 'Dana');
       await tap('Dana Okafor');
       await shoot('door-walk-in-pass');
     },

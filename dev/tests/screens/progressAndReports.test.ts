@@ -1,6 +1,7 @@
 import { linkUrl } from '@eightcount/contract/links';
 import { expect, test } from '@jest/globals';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { bookByCard } from '../builders/bookings';
 import { aPerson } from '../builders/people';
 import { aNote, practise, timelineOf } from '../builders/progress';
@@ -40,6 +41,17 @@ test('a first note starts the streak', async () => {
 
   expect(await findText('1-week streak')).toBeOnTheScreen();
   expect(await findText('The turn finally works')).toBeOnTheScreen();
+});
+
+test('a pull reloads the figures as well as the timeline', async () => {
+  const dancer = await aPerson();
+  await openProgress(dancer);
+  await findText('No streak yet');
+  await aNote(dancer);
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+  expect(await findText('1-week streak')).toBeOnTheScreen();
 });
 
 test('an edited note shows its new text', async () => {

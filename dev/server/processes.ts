@@ -1,6 +1,7 @@
 import { execFileSync, fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import serverPackage from '@eightcount/server/package.json';
 import type { BillingProvider } from '@eightcount/server/src/ports/billing';
 import { ROOT_DIR } from '../paths';
 import type { BillingCall } from './childServer';
@@ -23,6 +24,7 @@ interface Options {
   settings?: Record<string, string>;
 }
 
+const PRODUCTION_FLAGS = serverPackage.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 const KEPT_OUTPUT = 20_000;
 
 export function buildServer(): void {
@@ -46,7 +48,7 @@ export async function startProcess(sibling: DevServer, { part, billing, settings
       PUBLIC_URL: url,
       ...settings,
     },
-    execArgv: billing ? ['--import', 'tsx'] : [],
+    execArgv: billing ? ['--import', 'tsx'] : PRODUCTION_FLAGS,
     serialization: 'advanced',
     silent: true,
   });

@@ -3,9 +3,9 @@ import { id } from '@eightcount/contract/schemas/common';
 import type { Socket } from 'socket.io';
 import type { SocketServer } from '../adapters/socketLive';
 import { identifyCaller, type Caller } from '../controllers/auth/tokens';
-import { countSpotsLeft } from '../controllers/sessions/read';
 import type { Context } from '../core/context';
 import { Refusal } from '../core/refusal';
+import { spotsAnnouncer } from './liveSpots';
 
 const MAX_ROOMS_A_SOCKET = 100;
 
@@ -43,18 +43,9 @@ export function serveSockets(context: Context, sockets: SocketServer, httpServer
     });
   });
 
-  async function sendSpots(sessionIds: string[]): Promise<void> {
-    const watched = sessionIds.filter((sessionId) => io.of('/').adapter.rooms.has(`session:${sessionId}`));
-    if (watched.length === 0) return;
-    for (const spots of await countSpotsLeft(context, watched)) {
-      io.local.to(`session:${spots.sessionId}`).emit('session:spots', spots);
-    }
-  }
-
-  // Counts are read one after another, so that an older count never overtakes a newer one.
-  let sending = Promise.resolve();
+  const announceSpots = spotsAnnouncer(context, io);
   sockets.onNews(({ sessionIds, userEvents }) => {
     for (const { userId, name, payload } of userEvents) io.local.to(`user:${userId}`).emit(name, payload as never);
-    sending = sending.then(() => sendSpots(sessionIds)).catch((err) => context.log.warn({ err }, 'spots not sent'));
+    announceSpots(sessionIds);
   });
 }

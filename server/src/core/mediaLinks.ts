@@ -1,10 +1,14 @@
 import type { Context } from './context';
+import { remembered } from './remembered';
 import { isSameSecret, keyedHash } from './secrets';
 
 const HALF_DAY_SEC = 12 * 60 * 60;
 
+// Everyone's feed names the same few files.
+const signerWith = remembered((secret) => remembered((link) => keyedHash(secret, 'media', link)));
+
 function signatureOf({ settings }: Context, key: string, expires: number): string {
-  return keyedHash(settings.APP_SECRET, 'media', `${key}:${expires}`);
+  return signerWith(settings.APP_SECRET)(`${key}:${expires}`);
 }
 
 /** Phones cache by the whole URL, so a link stays the same for half a day, and works for another half. */

@@ -48,7 +48,7 @@ export const sessionJson = sql<SessionJson>`(
 )`;
 
 export function readSession(json: SessionJson): SessionDetails {
-  return { ...json, startsAt: new Date(json.startsAt), endsAt: new Date(json.endsAt) };
+  return Object.assign(json, { startsAt: new Date(json.startsAt), endsAt: new Date(json.endsAt) });
 }
 
 const readingSessions: KyselyPlugin = {
@@ -69,8 +69,11 @@ export function selectSessionDetails(db: Database): SelectQueryBuilder<Tables, '
     .$castTo<SessionDetails>();
 }
 
-export function findSessionDetails(db: Database, id: string): Promise<SessionDetails | undefined> {
-  return selectSessionDetails(db).where('sessions.id', '=', id).executeTakeFirst();
+export async function findSessionDetails(db: Database, id: string): Promise<SessionDetails | undefined> {
+  const { rows } = await sql<{
+    json: SessionJson;
+  }>`select ${sessionJson} as json from sessions where id = ${id}`.execute(db);
+  return rows[0] && readSession(rows[0].json);
 }
 
 /** By start time. */

@@ -7,10 +7,10 @@ const MAX_SHORT_SIDE = 720;
 const MAX_FRAME_RATE = 60;
 
 // More threads cost more processor time in all, and a worker encodes several videos at once anyway.
-const FEW_THREADS = ['-threads', '1', '-filter_complex_threads', '1'];
+const ONE_THREAD = ['-threads', '1'];
 
-// A short look-ahead saves many bits for little work. Searching for cuts and fades doesn't, in one take of a dance.
-const X264_PARAMETERS = 'mbtree=1:rc-lookahead=5:b-adapt=0:scenecut=0:weightp=0:weightb=0:chroma-me=0:partitions=none';
+// One take of a dance has no cuts and no fades, so searching for them is wasted.
+const X264_PARAMETERS = 'b-adapt=0:scenecut=0:weightp=0:weightb=0:chroma-me=0:partitions=none';
 
 const STEREO_AAC = ['-c:a', 'aac', '-aac_coder', 'fast', '-ac', '2', '-b:a', '128k'];
 
@@ -66,11 +66,11 @@ export function encoderArguments(source: Source, request: EncodingRequest): stri
 
   return [
     ['-nostdin', '-y', '-progress', 'pipe:1', ...INPUT_OPTIONS],
-    FEW_THREADS,
+    ['-filter_complex_threads', '1', ...ONE_THREAD],
     request.trimStartSec > 0 ? ['-ss', request.trimStartSec.toFixed(3)] : [],
     ['-i', request.originalPath, '-filter_complex', graph.join(';')],
 
-    ['-map', '[video]', '-c:v', 'libx264', '-preset', 'superfast', '-crf', '23', '-threads', '2'],
+    ['-map', '[video]', '-c:v', 'libx264', '-preset', 'superfast', '-crf', '23', ...ONE_THREAD],
     ['-x264-params', X264_PARAMETERS, '-maxrate', `${megabits}M`, '-bufsize', `${2 * megabits}M`],
     // A keyframe every second keeps loops and steps quick.
     ['-force_key_frames', 'expr:gte(t,n_forced)'],

@@ -13,6 +13,9 @@ import type { Files, FileUpload } from '../ports/files';
 import { useAuthStore } from '../stores/auth';
 import { useConnectionStore } from '../stores/connection';
 
+// A large import takes the server a while.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
 export const http = axios.create({ timeout: 20_000, responseType: 'text', validateStatus: null });
 
 export function authorizationHeader(token = useAuthStore.getState().token): { authorization?: string } {
@@ -56,6 +59,7 @@ function request<Body extends string | ArrayBuffer>(
       method: route.method,
       url: pathOf(route, input),
       data: input.body,
+      timeout: route.upload && UPLOAD_TIMEOUT_MS,
       headers: { ...headers, 'content-type': contentType },
       ...config,
     }),

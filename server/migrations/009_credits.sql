@@ -38,6 +38,6 @@ create table studio_clients (
   studio_id uuid not null references studios,
   user_id uuid not null references users,
   created_at timestamptz not null,
-  primary key (studio_id, user_id)
+  primary key (user_id, studio_id)
 );
 create index on studio_clients (studio_id, created_at, user_id);

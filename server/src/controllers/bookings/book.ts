@@ -1,11 +1,11 @@
 import { whyBookingIsClosed } from '@eightcount/contract/rules/booking';
-import { CARD_HOLD_MIN, TICKET_STATUSES } from '@eightcount/contract/rules/spots';
+import { CARD_HOLD_MIN, spotsLeft, TICKET_STATUSES } from '@eightcount/contract/rules/spots';
 import type { Booking, NewBooking } from '@eightcount/contract/schemas/bookings';
 import { addMinutes } from 'date-fns';
 import type { Context } from '../../core/context';
-import { Refusal } from '../../core/refusal';
+import { orNotFound, Refusal } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
-import type { BookingRow } from '../../queries/bookings/bookings';
+import { findStanding, type BookingRow } from '../../queries/bookings/bookings';
 import type { SessionDetails } from '../../queries/sessions/details';
 import { afterThoseWaiting } from './lock';
 import { presentBooking } from './present';
@@ -31,12 +31,7 @@ async function arrangePayment(
   return byCardUntil(addMinutes(tx.clock.now(), CARD_HOLD_MIN));
 }
 
-export function bookSession(
-  context: Context,
-  userId: string,
-  sessionId: string,
-  request: NewBooking,
-): Promise<Booking> {
+function bookUnderLock(context: Context, userId: string, sessionId: string, request: NewBooking): Promise<Booking> {
   return afterThoseWaiting(context, { userId, sessionId }, async (tx, existing, session) => {
     if (existing && isRepeat(existing, request)) return getOwnBooking(tx, userId, existing.id);
 
@@ -51,5 +46,23 @@ export function bookSession(
     // All is known of a new booking, so the lock isn't kept for reading it back.
     const details = { ...booking, waitlistPlace: null, refund: null };
     return presentBooking(tx, details, { ...session, spotsTaken: session.spotsTaken + 1 });
+  });
+}
+
+/** In a rush most dancers come too late. A look without the lock tells them so side by side, and not in turn. */
+export function bookSession(
+  context: Context,
+  userId: string,
+  sessionId: string,
+  request: NewBooking,
+): Promise<Booking> {
+  // One connection for both steps, or the whole crowd would look before the first of them had booked.
+  return context.db.connection().execute(async (db) => {
+    const standing = orNotFound(await findStanding(db, userId, sessionId));
+    const isFull = spotsLeft(standing.capacity, standing.spotsTaken) === 0;
+    if (isFull && !standing.hasBooking)
+      throw new Refusal(whyBookingIsClosed(standing, context.clock.now()) ?? 'session_full');
+
+    return bookUnderLock({ ...context, db }, userId, sessionId, request);
   });
 }

@@ -2,9 +2,9 @@ import { spotsLeft } from '@eightcount/contract/rules/spots';
 import type { Context } from '../../core/context';
 import { orNotFound } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
-import { findBooking, findStanding, type BookingRow } from '../../queries/bookings/bookings';
+import { findActiveBooking, findBooking, findStanding, type BookingRow } from '../../queries/bookings/bookings';
 import type { SessionDetails } from '../../queries/sessions/details';
-import { withLockedSession } from '../sessions/lock';
+import { withLockedSession, withUncountedSession } from '../sessions/lock';
 import { serveWaitlist } from './waitlist';
 
 /** Locks a booking's session, and reads the booking again: another request may have got there first. */
@@ -28,8 +28,10 @@ export async function afterThoseWaiting<Result extends object>(
   { userId, sessionId }: Pick<BookingRow, 'userId' | 'sessionId'>,
   work: (tx: Transaction, existing: BookingRow | undefined, session: SessionDetails) => Promise<Result>,
 ): Promise<Result> {
-  const result = await withLockedSession(context, sessionId, async (tx, session) => {
-    const { existing, isAnyoneWaiting } = await findStanding(tx.db, userId, sessionId);
+  const result = await withUncountedSession(context, sessionId, async (tx, uncounted) => {
+    const { spotsTaken, isAnyoneWaiting, hasBooking } = orNotFound(await findStanding(tx.db, userId, sessionId));
+    const session = { ...uncounted, spotsTaken };
+    const existing = hasBooking ? await findActiveBooking(tx.db, userId, sessionId) : undefined;
     const mayBeOwed = isAnyoneWaiting && spotsLeft(session.capacity, session.spotsTaken) > 0;
     if (mayBeOwed && (await serveWaitlist(tx, session))) return null;
     return work(tx, existing, session);

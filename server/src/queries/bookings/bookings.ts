@@ -1,8 +1,9 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../core/database';
-import type { NewRow, Row, RowChanges, Tables } from '../../core/tables';
+import type { NewRow, Row, RowChanges } from '../../core/tables';
 import { anyOf } from '../anyOf';
 import { enrolClient } from '../clients/enrol';
+import { spotsTaken } from '../sessions/details';
 
 export type BookingRow = Row<'bookings'>;
 
@@ -30,38 +31,33 @@ export function findBooking(db: Database, id: string): Promise<BookingRow | unde
   return db.selectFrom('bookings').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-function selectActiveOf(
-  db: Database,
-  userId: string,
-  sessionId: string,
-): SelectQueryBuilder<Tables, 'bookings', BookingRow> {
+export function findActiveBooking(db: Database, userId: string, sessionId: string): Promise<BookingRow | undefined> {
   return db
     .selectFrom('bookings')
     .selectAll()
     .where('userId', '=', userId)
     .where('sessionId', '=', sessionId)
-    .where('status', '<>', sql.lit('cancelled'));
+    .where('status', '<>', sql.lit('cancelled'))
+    .executeTakeFirst();
 }
 
-export function findActiveBooking(db: Database, userId: string, sessionId: string): Promise<BookingRow | undefined> {
-  return selectActiveOf(db, userId, sessionId).executeTakeFirst();
+interface Standing extends Pick<Row<'sessions'>, 'status' | 'startsAt' | 'capacity'> {
+  spotsTaken: number;
+  isAnyoneWaiting: boolean;
+  hasBooking: boolean;
 }
 
-/** A person's active booking, and whether the session has a waitlist. One statement, since every booking asks. */
-export async function findStanding(
-  db: Database,
-  userId: string,
-  sessionId: string,
-): Promise<{ existing: BookingRow | undefined; isAnyoneWaiting: boolean }> {
-  const rows = await selectActiveOf(db, userId, sessionId)
-    .unionAll(
-      sql<BookingRow>`(select * from bookings where session_id = ${sessionId} and status = 'waitlisted' limit 1)`,
-    )
-    .execute();
-  return {
-    existing: rows.find((row) => row.userId === userId),
-    isAnyoneWaiting: rows.some((row) => row.status === 'waitlisted'),
-  };
+/** How a session stands for one person, in one statement, since every booking asks. */
+export async function findStanding(db: Database, userId: string, sessionId: string): Promise<Standing | undefined> {
+  const { rows } = await sql<Standing>`
+    select status, starts_at, capacity, ${spotsTaken} as spots_taken,
+      exists (select from bookings where session_id = sessions.id and status = 'waitlisted') as is_anyone_waiting,
+      exists (
+        select from bookings where session_id = sessions.id and user_id = ${userId} and status <> 'cancelled'
+      ) as has_booking
+    from sessions where id = ${sessionId}
+  `.execute(db);
+  return rows[0];
 }
 
 /** Every booking that isn't cancelled, oldest first. */

@@ -84,3 +84,13 @@ export function listSessionDetails(db: Database, ids: string[]): Promise<Session
     .orderBy('sessions.id')
     .execute();
 }
+
+/** A statement that waited for the lock would still count the bookings from before its wait, so this gives no count. */
+export type UncountedSession = Omit<SessionDetails, 'spotsTaken'>;
+
+export async function lockSessionDetails(db: Database, id: string): Promise<UncountedSession | undefined> {
+  const { rows } = await sql<{ json: SessionJson }>`
+    select ${sessionJson} as json from sessions where id = ${id} for no key update
+  `.execute(db);
+  return rows[0] && readSession(rows[0].json);
+}

@@ -5,10 +5,6 @@ import { anyOf } from '../anyOf';
 
 type IdQuery = SelectQueryBuilder<Tables, 'sessions', { id: string }>;
 
-export async function lockSession(db: Database, id: string): Promise<void> {
-  await db.selectFrom('sessions').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-}
-
 export async function lockSessionsInOrder(db: Database, ids: string[]): Promise<void> {
   await db.selectFrom('sessions').select('id').where('id', '=', anyOf(ids)).orderBy('id').forNoKeyUpdate().execute();
 }

@@ -176,7 +176,7 @@ test('under another screen the video pauses, and its neighbour gives its player 
   await tap('Me');
 
   await untilSilent();
-  expect(livePlayers()).toHaveLength(1);
+  await waitFor(() => expect(livePlayers()).toHaveLength(1));
 });
 
 test('a stream that breaks can be tried again', async () => {

@@ -7,7 +7,6 @@ import { doorRefusals } from './routes/door';
 import { importRefusals } from './routes/imports';
 import { planRefusals } from './routes/plans';
 import { profileRefusals } from './routes/profiles';
-import { progressRefusals } from './routes/progress';
 import { reportRefusals } from './routes/reports';
 import { sessionRefusals } from './routes/sessions';
 import { studioRefusals } from './routes/studios';
@@ -26,7 +25,6 @@ export const REFUSAL_STATUS = {
   ...importRefusals,
   ...planRefusals,
   ...profileRefusals,
-  ...progressRefusals,
   ...reportRefusals,
   ...sessionRefusals,
   ...studioRefusals,

@@ -2,8 +2,6 @@ import type { Routes } from '../route';
 import { idParams, pageOf, pageQuery } from '../schemas/common';
 import { newPractice, noteFields, progressEntry, progressSummary } from '../schemas/progress';
 
-export const progressRefusals = {} as const;
-
 export const progressRoutes = {
   summary: {
     method: 'GET',

@@ -195,6 +195,16 @@ test("an owner's dancers are refunded even if no worker runs until their class i
   expect(refundedAmounts()).toEqual([1500]);
 });
 
+test("a closed studio's unused pack is refunded even if no worker runs until it has run out", async () => {
+  await aDancerWithPack(studio, { priceCents: 6000, validDays: 1 });
+  await studio.owner.call(accountRoutes.delete);
+
+  server.clock.advance({ days: 3 });
+  await server.runJobs();
+
+  expect(refundedAmounts()).toEqual([6000]);
+});
+
 test("an owner's deletion stops their members' renewals", async () => {
   await aMember(studio);
 

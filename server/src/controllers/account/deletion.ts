@@ -11,6 +11,7 @@ import { cancelFutureBookingsOf } from '../bookings/cancel';
 import { eraseClientRecordsOf } from '../clients/erase';
 import { removeFromSearch } from '../discover/searchIndex';
 import { queueFileRemoval } from '../media/removal';
+import { closeStudioPasses } from '../plans/closure';
 import { stopRenewalsOf } from '../plans/stopRenewals';
 import { closeStudio } from '../studios/close';
 import { presentUser } from '../users/present';
@@ -39,6 +40,7 @@ async function closeOwnStudios(tx: Transaction, ownerId: string): Promise<void> 
   for (const { id } of await listStudiosOf(tx.db, ownerId)) {
     const { pictureKey } = await lockStudio(tx.db, id);
     await closeStudio(tx, id);
+    await closeStudioPasses(tx, id);
     await blankStudio(tx.db, id);
     await queueFileRemoval(tx, [pictureKey]);
   }

@@ -8,9 +8,7 @@ import {
   eraseFromOthersNotifications,
 } from '../../queries/account/erasure';
 import { lockCurrentPasses } from '../../queries/plans/passes';
-import { listStudiosOf } from '../../queries/studios/studios';
 import { cancelFutureBookingsOf } from '../bookings/cancel';
-import { closeStudioPasses } from '../plans/closure';
 import { endPasses } from '../plans/lifecycle';
 import { removeTeacherEverywhere } from '../studios/leave';
 import { eraseReactionsOf } from '../videos/reactions';
@@ -19,9 +17,6 @@ export const erasureQueue = defineQueue<{ userId: string }>('erase-account', { b
 
 /** Each step is safe to run twice, so a restart only makes it begin again. */
 export async function eraseAccount(context: Context, { userId }: { userId: string }): Promise<void> {
-  for (const { id } of await listStudiosOf(context.db, userId)) {
-    await inTransaction(context, (tx) => closeStudioPasses(tx, id));
-  }
   await inTransaction(context, (tx) => removeTeacherEverywhere(tx, userId));
   // Once more, for a booking that was under way during the deletion.
   await cancelFutureBookingsOf(context, userId);

@@ -6,6 +6,6 @@ export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
 }
 
 /** Constants written into the statement, for `in`. Only so can PostgreSQL match a partial index to them. */
-export function literals<Value extends string>(values: readonly Value[]): RawBuilder<Value>[] {
+export function literals<const Value extends string>(values: readonly Value[]): RawBuilder<Value>[] {
   return values.map((value) => sql.lit(value));
 }

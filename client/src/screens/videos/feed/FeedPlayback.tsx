@@ -1,5 +1,5 @@
 import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView, type VideoPlayer, type VideoSource } from 'expo-video';
+import { VideoView, type VideoPlayer, type VideoSource } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
@@ -7,6 +7,7 @@ import { Button } from '../../../components/buttons/Button';
 import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
 import { useTheme } from '../../../providers/theme';
+import { useLoopingPlayer } from './useLoopingPlayer';
 
 interface Props {
   source: VideoSource;
@@ -17,20 +18,22 @@ interface Props {
   mayPlay: boolean;
 }
 
-function loop(player: VideoPlayer): void {
-  player.loop = true;
-}
+type AttemptProps = Props & { onRetry(): void };
 
 function rewind(player: VideoPlayer): void {
   if (player.currentTime > 0) player.currentTime = 0;
 }
 
-function Attempt({ source, fit, poster, isCurrent, mayPlay, onRetry }: Props & { onRetry(): void }): ReactNode {
+function Playback({
+  player,
+  fit,
+  poster,
+  isCurrent,
+  mayPlay,
+  onRetry,
+}: AttemptProps & { player: VideoPlayer }): ReactNode {
   const { t } = useTranslation(['videos', 'common']);
   const { colors } = useTheme();
-  // A link that is signed anew must not restart the video.
-  const [firstSource] = useState(source);
-  const player = useVideoPlayer(firstSource, loop);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [hasFrame, setHasFrame] = useState(false);
   const [isPaused, setIsPaused] = useState(false);
@@ -77,6 +80,11 @@ function Attempt({ source, fit, poster, isCurrent, mayPlay, onRetry }: Props & {
       )}
     </View>
   );
+}
+
+function Attempt(props: AttemptProps): ReactNode {
+  const player = useLoopingPlayer(props.source);
+  return player && <Playback {...props} player={player} />;
 }
 
 /** One video's player. After a failure, a retry replaces it with a new one. */

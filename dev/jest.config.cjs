@@ -20,6 +20,5 @@ module.exports = {
   globalSetup: '<rootDir>/tests/support/startServers.cjs',
   globalTeardown: '<rootDir>/tests/support/stopServers.cjs',
   maxWorkers: Math.min(4, availableParallelism()),
-  workerIdleMemoryLimit: '2GB',
   testTimeout: 120_000,
 };

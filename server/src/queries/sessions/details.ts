@@ -1,5 +1,5 @@
 import { SPOT_TAKING_STATUSES } from '@eightcount/contract/rules/spots';
-import { sql, type KyselyPlugin, type SelectQueryBuilder } from 'kysely';
+import { sql, type KyselyPlugin, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database';
 import type { Row, Tables } from '../../core/tables';
 import { anyOf, literals } from '../anyOf';
@@ -25,18 +25,14 @@ export const spotsTaken = sql<number>`(
   where taken.session_id = sessions.id and taken.status in (${sql.join(literals(SPOT_TAKING_STATUSES))})
 )`;
 
-/**
- * For a query that has `sessions` in it. As one value, a session can ride along with a booking or a video, and it is
- * read much quicker than thirty columns are.
- */
-export const sessionJson = sql<SessionJson>`(
+const sessionJsonWith = (spots: RawBuilder<number | null>): RawBuilder<SessionJson> => sql`(
   select to_json(details) from (
     select sessions.id, sessions.title, sessions.level, sessions.kind, sessions.capacity, sessions.currency,
       sessions.status, sessions.studio_id as "studioId", sessions.teacher_id as "teacherId",
       sessions.room_id as "roomId", sessions.repeat_rule_id as "repeatRuleId", sessions.series_week as "seriesWeek",
       sessions.style_id as "styleId", sessions.starts_at as "startsAt", sessions.ends_at as "endsAt",
       sessions.duration_min as "durationMin", sessions.price_cents as "priceCents", sessions.is_public as "isPublic",
-      sessions.is_moved as "isMoved", ${spotsTaken} as "spotsTaken",
+      sessions.is_moved as "isMoved", ${spots} as "spotsTaken",
       studios.name as "studioName", studios.picture_key as "studioPictureKey", studios.address, studios.lat,
       studios.lng, studios.timezone, studios.cancel_window_hours as "cancelWindowHours",
       teachers.display_name as "teacherName", teachers.avatar_key as "teacherAvatarKey", rooms.name as "roomName"
@@ -46,6 +42,12 @@ export const sessionJson = sql<SessionJson>`(
     where studios.id = sessions.studio_id
   ) as details
 )`;
+
+/**
+ * For a query that has `sessions` in it. As one value, a session can ride along with a booking or a video, and it is
+ * read much quicker than thirty columns are.
+ */
+export const sessionJson = sessionJsonWith(spotsTaken);
 
 export function readSession(json: SessionJson): SessionDetails {
   return Object.assign(json, { startsAt: new Date(json.startsAt), endsAt: new Date(json.endsAt) });
@@ -90,7 +92,7 @@ export type UncountedSession = Omit<SessionDetails, 'spotsTaken'>;
 
 export async function lockSessionDetails(db: Database, id: string): Promise<UncountedSession | undefined> {
   const { rows } = await sql<{ json: SessionJson }>`
-    select ${sessionJson} as json from sessions where id = ${id} for no key update
+    select ${sessionJsonWith(sql`null`)} as json from sessions where id = ${id} for no key update
   `.execute(db);
   return rows[0] && readSession(rows[0].json);
 }

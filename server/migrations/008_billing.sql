@@ -3,7 +3,8 @@
 create table payments (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,
-  studio_id uuid not null references studios,
+  -- Null for a payment for something that we have no record of, which is refunded.
+  studio_id uuid references studios,
   booking_id uuid references bookings,
   subscription_id uuid references subscriptions,
   provider_ref text not null unique,

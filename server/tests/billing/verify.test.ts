@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   cancelBooking,
   payAtVendor,
@@ -8,7 +9,7 @@ import {
 import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
 import { addHours } from 'date-fns';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { aHold, letPass, refundsPaid } from '../bookings/arrangements';
 import { server } from '../support/server';
 
@@ -116,4 +117,49 @@ test('a payment that is found only after the class has ended is refunded', async
   server.clock.set(addHours(session.startsAt, 1));
 
   expect(await refundsPaid()).toEqual([1500]);
+});
+
+describe('a payment for something that the server has no record of', () => {
+  const payFor = (item, { id: userId }) => ({
+    providerRef: server.billing.takePayment({ userId, item, amountCents: 1500, currency: 'EUR' }, new Date()),
+  });
+
+  async function anUnknownPlan(periodDays = null) {
+    const price = { planId: randomUUID(), name: 'Lost plan', amountCents: 1500, currency: 'EUR', periodDays };
+    return { kind: 'plan', providerPriceId: await server.billing.registerPrice(price) };
+  }
+
+  test.each([
+    ['booking', () => ({ kind: 'booking', bookingId: randomUUID() })],
+    ['plan', () => anUnknownPlan()],
+  ])('is refunded once, if it names a %s', async (_, anItem) => {
+    const dancer = await aPerson();
+    const payment = payFor(await anItem(), dancer);
+
+    const replies = await Promise.all([verifyPayment(dancer, payment), verifyPayment(dancer, payment)]);
+
+    expect(replies).toMatchObject([{ isRefunded: true }, { isRefunded: true }]);
+    expect(await refundsPaid()).toEqual([1500]);
+  });
+
+  test('is explained to the dancer without a studio’s name', async () => {
+    const dancer = await aPerson();
+
+    await verifyPayment(dancer, payFor(await anUnknownPlan(), dancer));
+
+    const [{ body }] = await notificationsOf(dancer, 'payment_refunded');
+    expect(body).toMatch(/^We couldn't complete your purchase\. .*€15\.00/);
+  });
+
+  test('stops renewing once a renewal is seen', async () => {
+    const dancer = await aPerson();
+    const { providerRef } = payFor(await anUnknownPlan(30), dancer);
+    await verifyPayment(dancer, { providerRef });
+    server.billing.chargeRenewal(providerRef, 'paid');
+
+    await verifyPayment(dancer, (await server.billing.getMembership(providerRef)).renewals[0]);
+    await server.runJobs();
+
+    expect(await server.billing.getMembership(providerRef)).toMatchObject({ status: 'cancelling' });
+  });
 });

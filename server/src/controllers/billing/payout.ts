@@ -34,6 +34,8 @@ export async function payRefund(context: Context, { refundId }: { refundId: stri
     await insertPayout(tx.db, { refundId, hasFailed, createdAt: tx.clock.now() });
     const booking = bookingId ? await findBooking(tx.db, bookingId) : undefined;
     if (booking) announceBookings(tx, [booking]);
-    if (hasFailed) await notify(tx, [{ userId, kind: 'refund_failed', payload: { studioId, bookingId: booking?.id } }]);
+
+    const payload = { studioId: studioId ?? undefined, bookingId: booking?.id };
+    if (hasFailed) await notify(tx, [{ userId, kind: 'refund_failed', payload }]);
   });
 }

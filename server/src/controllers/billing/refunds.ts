@@ -17,6 +17,6 @@ export async function refundUnwanted(tx: Transaction, payment: PaymentRow): Prom
   const { id, userId, studioId, bookingId, amountCents, currency } = payment;
   await queueRefunds(tx, [{ paymentId: id, amountCents }]);
 
-  const payload = { studioId, bookingId: bookingId ?? undefined, amountCents, currency };
+  const payload = { studioId: studioId ?? undefined, bookingId: bookingId ?? undefined, amountCents, currency };
   await notify(tx, [{ userId, kind: 'payment_refunded', payload }]);
 }

@@ -1,5 +1,5 @@
 import type { Context } from '../../core/context';
-import { orNotFound } from '../../core/refusal';
+import { inTransaction } from '../../core/transaction';
 import type { Receipt } from '../../ports/billing';
 import { findBooking, updateBooking, type BookingRow } from '../../queries/bookings/bookings';
 import type { SessionDetails } from '../../queries/sessions/details';
@@ -23,10 +23,22 @@ function buysTicket(receipt: Receipt, booking: BookingRow, session: SessionDetai
   return isHeldForPayer && now < session.endsAt && isExactPrice(receipt, booking, session);
 }
 
+/** The vendor may know of a booking that we don't, as after a restore from a backup. */
+function refundUnknownBooking(
+  context: Context,
+  { providerRef, userId, amountCents, currency }: Receipt,
+): Promise<void> {
+  return inTransaction(context, async (tx) => {
+    if (!(await claimReceipt(tx, providerRef))) return;
+    await refundUnwanted(tx, await recordPayment(tx, { providerRef, userId, amountCents, currency }));
+  });
+}
+
 /** Records a payment once. It confirms its booking, or else it is refunded. */
 export async function redeemBookingReceipt(context: Context, bookingId: string, receipt: Receipt): Promise<void> {
   const { providerRef, userId, amountCents, currency } = receipt;
-  const paidFor = orNotFound(await findBooking(context.db, bookingId));
+  const paidFor = await findBooking(context.db, bookingId);
+  if (!paidFor) return refundUnknownBooking(context, receipt);
 
   await withLockedBooking(context, paidFor, async (tx, booking, session) => {
     if (!(await claimReceipt(tx, providerRef))) return;

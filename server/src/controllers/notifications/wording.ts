@@ -8,6 +8,12 @@ import type { NotificationDetails } from '../../queries/notifications/details';
 
 const LOCALES = { en: enGB, de };
 
+/** Picks among the wordings of one kind. A kind that has none of this name uses its usual one. */
+function variantOf({ kind, payload, studioName }: NotificationDetails): string | undefined {
+  if (kind === 'pass_granted' && payload.subscriptionId) return 'held';
+  return payload.content ?? (studioName === null ? 'noStudio' : undefined);
+}
+
 /** The one wording of a notification, for the list, push and mail. Times are the studio's. */
 export function wordNotification(details: NotificationDetails): { title: string; body: string } {
   const { kind, payload, language, timezone } = details;
@@ -27,7 +33,7 @@ export function wordNotification(details: NotificationDetails): { title: string;
     untilDay: show(payload.expiresAt, 'day'),
     amount: payload.amountCents && currency ? formatMoney(payload.amountCents, currency, locale.code) : undefined,
     count: payload.credits,
-    context: kind === 'pass_granted' && payload.subscriptionId ? 'held' : payload.content,
+    context: variantOf(details),
   };
 
   const sentenceKeys = [

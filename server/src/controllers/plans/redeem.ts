@@ -48,17 +48,17 @@ function issueBoughtPass(tx: Transaction, { userId, providerRef }: Receipt, term
 async function redeemOnce(tx: Transaction, item: PlanItem, receipt: Receipt): Promise<void> {
   if (!(await claimReceipt(tx, receipt.providerRef))) return;
   const terms = await lockPriceTerms(tx.db, item.providerPriceId);
-  if (!terms) throw new Refusal('receipt_unknown');
 
-  const isWanted = !item.renewalOf && (await buysPass(tx, receipt, terms));
+  const isWanted = terms && !item.renewalOf && (await buysPass(tx, receipt, terms));
   const subscriptionId = isWanted ? await issueBoughtPass(tx, receipt, terms) : null;
   const { userId, providerRef, amountCents, currency } = receipt;
-  const { studioId } = terms;
+  const studioId = terms?.studioId;
   const payment = await recordPayment(tx, { userId, studioId, subscriptionId, providerRef, amountCents, currency });
   if (isWanted) return;
 
   await refundUnwanted(tx, payment);
-  if (terms.kind === 'membership') await queueStops(tx, [{ providerRef: item.renewalOf ?? providerRef }]);
+  const renews = item.renewalOf !== undefined || terms?.kind === 'membership';
+  if (renews) await queueStops(tx, [{ providerRef: item.renewalOf ?? providerRef }]);
 }
 
 /** Records a payment for a plan, and makes its pass or refunds it. Safe to repeat. */

@@ -4,7 +4,7 @@ export interface BillingTables {
   payments: {
     id: Generated<string>;
     userId: string;
-    studioId: string;
+    studioId: string | null;
     bookingId: string | null;
     subscriptionId: string | null;
     providerRef: string;

@@ -31,6 +31,11 @@ export function isPassing(error: unknown): boolean {
   return ['offline', 'unreachable', 'unavailable', 'server_error'].includes(failureCode(error));
 }
 
+/** True if nobody could say whether a payment went through. */
+export function isUnanswered(error: unknown): boolean {
+  return isPassing(error) || ['billing_unreachable', 'payment_timed_out'].includes(failureCode(error));
+}
+
 export function describeFailure(error: unknown): string {
   const replace = error instanceof Failure ? error.details : {};
   // A newer server may send a code that this version doesn't know.

@@ -1,19 +1,15 @@
 import { MAX_VIDEO_BYTES } from '@eightcount/contract/rules/videos';
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { Failure, failureCode, isPassing } from '../core/failure';
+import { Failure } from '../core/failure';
 import { showFailure } from '../core/toast';
 import { MIN_TRIM_SEC } from '../core/trim';
 import type { Files } from '../ports/files';
 import type { PickedVideo } from '../ports/library';
 import { usePorts } from '../providers/ports';
-import { uploadFile } from '../services/api';
-import { videoService } from '../services/videos';
+import { uploadWithRetries } from '../services/uploads';
 import { dropDraft, keepDraft, setTransfer, type Draft } from '../stores/uploads';
 import { markFeedOutdated } from './feed';
 import { refreshData, type Change } from './serverData';
-
-export const MAX_RETRIES = 3;
-const RETRY_STEP_MS = 1000;
 
 /** Opens the phone's library, and fails for a file that can't be posted. A long one can still be trimmed. */
 export function usePickVideo(): Change<void, PickedVideo | null> {
@@ -46,50 +42,6 @@ export function useFrame(uri: string, seconds: number): string | null {
 export function useHasFile(draft: Draft | undefined): boolean {
   const { files } = usePorts();
   return draft !== undefined && files.exists(draft.file.uri);
-}
-
-function fieldsOf({ id, trim, studioId, details }: Draft): Record<string, string> {
-  return {
-    uploadId: id,
-    caption: details.caption,
-    styleIds: details.styleIds.join(','),
-    sessionId: details.linkedSession?.id ?? '',
-    studioId: studioId ?? '',
-    trimStartSec: trim.startSec.toFixed(3),
-    trimEndSec: trim.endSec.toFixed(3),
-  };
-}
-
-const isWorthRetrying = (error: unknown): boolean => isPassing(error) || failureCode(error) === 'upload_interrupted';
-
-/** Gives false if the user cancelled. */
-async function uploadWithRetries(files: Files, draft: Draft): Promise<boolean> {
-  const controller = new AbortController();
-  const { signal } = controller;
-
-  function cancel(): void {
-    controller.abort();
-    setTransfer(draft.id, undefined);
-  }
-
-  for (let retries = 0; !signal.aborted; retries++) {
-    const onProgress = (fraction: number): void => {
-      if (signal.aborted) return;
-      setTransfer(draft.id, { state: 'running', percent: Math.floor(fraction * 100), retries, cancel });
-    };
-
-    try {
-      onProgress(0);
-      const upload = { uri: draft.file.uri, fields: fieldsOf(draft), onProgress, signal };
-      await uploadFile(files, videoService.upload.route, upload);
-      return true;
-    } catch (error) {
-      if (signal.aborted) break;
-      if (retries === MAX_RETRIES || !isWorthRetrying(error)) throw error;
-      await new Promise((resume) => setTimeout(resume, (retries + 1) * RETRY_STEP_MS));
-    }
-  }
-  return false;
 }
 
 async function sendDraft(files: Files, client: QueryClient, draft: Draft): Promise<void> {

@@ -1,16 +1,12 @@
 import type { VerifiedPayment } from '@eightcount/contract/schemas/billing';
 import type { Plan, Subscription } from '@eightcount/contract/schemas/plans';
-import { Failure, failureCode, isPassing } from '../core/failure';
+import { Failure, failureCode, isUnanswered } from '../core/failure';
 import type { Billing, Purchase } from '../ports/billing';
 import { useReceiptStore } from '../stores/receipts';
 import { billingService } from './billing';
 import { planService } from './plans';
 
 export type PurchaseOutcome = 'bought' | 'refunded';
-
-function isUnanswered(error: unknown): boolean {
-  return isPassing(error) || ['billing_unreachable', 'payment_timed_out'].includes(failureCode(error));
-}
 
 async function verify({ providerRef }: Purchase): Promise<VerifiedPayment> {
   const payment = await billingService.verify({ body: { providerRef } });

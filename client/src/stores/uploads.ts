@@ -5,6 +5,8 @@ import type { PickedVideo } from '../ports/library';
 import { onSignOut } from './auth';
 import { createKeptStore } from './kept';
 
+export const MAX_RETRIES = 3;
+
 /** A video that was posted, but that the server hasn't confirmed yet. */
 export interface Draft {
   /** Goes with every try, so that the server makes one video of them. */

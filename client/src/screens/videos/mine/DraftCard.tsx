@@ -8,8 +8,8 @@ import { Badge } from '../../../components/text/Badge';
 import { Text } from '../../../components/text/Text';
 import { useConfirm } from '../../../core/confirm';
 import { describeFailure } from '../../../core/failure';
-import { MAX_RETRIES, useFrame, useHasFile, useSendDraft } from '../../../hooks/uploads';
-import { dropDraft, useTransfers, type Draft, type RunningTransfer } from '../../../stores/uploads';
+import { useFrame, useHasFile, useSendDraft } from '../../../hooks/uploads';
+import { dropDraft, MAX_RETRIES, useTransfers, type Draft, type RunningTransfer } from '../../../stores/uploads';
 import { VideoRow } from '../VideoRow';
 import { FailureReason } from './FailureReason';
 

@@ -14,3 +14,7 @@ export function weekdayOf(local: string): number {
 export function mondayOf(local: string): string {
   return addLocalDays(local.slice(0, 10), 1 - weekdayOf(local));
 }
+
+export function weekFrom(monday: string): string[] {
+  return Array.from({ length: 7 }, (_, index) => addLocalDays(monday, index));
+}

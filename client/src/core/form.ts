@@ -10,6 +10,9 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
+/** For a value that the app fills in on the user's behalf. */
+export const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
+
 /** Ties an input to one field of a form. */
 export interface FieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

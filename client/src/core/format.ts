@@ -1,5 +1,5 @@
 import { addLocalDays } from '@eightcount/contract/rules/localDates';
-import { formatMoney } from '@eightcount/contract/rules/money';
+import { formatMoney, toDecimal } from '@eightcount/contract/rules/money';
 import { STYLES, type StyleId } from '@eightcount/contract/schemas/styles';
 import type { Language } from '@eightcount/contract/schemas/users';
 import { getLocales } from 'expo-localization';
@@ -27,6 +27,8 @@ export interface Format {
   money(cents: number, currency: string): string;
   /** Like `money`, but 0 is "Free". */
   price(cents: number, currency: string): string;
+  /** An amount as it stands in an input: 15.00 or 15,00. */
+  typedAmount(cents: number, currency: string): string;
   style(id: StyleId): string;
 }
 
@@ -66,6 +68,7 @@ function createFormat(language: Language): Format {
     },
     money: (cents, currency) => formatMoney(cents, currency, locale),
     price: (cents, currency) => (cents === 0 ? t('free') : format.money(cents, currency)),
+    typedAmount: (cents, currency) => toDecimal(cents, currency).replace('.', t('decimalMark')),
     style: (id) => STYLES[id][language],
   };
   return format;

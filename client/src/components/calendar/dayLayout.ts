@@ -1,4 +1,4 @@
-import { addLocalDays } from '@eightcount/contract/rules/localDates';
+import { weekFrom } from '@eightcount/contract/rules/localDates';
 import type { Session } from '@eightcount/contract/schemas/sessions';
 import { dateOf, localStartOf, timeOf } from '../../core/wallClock';
 
@@ -106,7 +106,7 @@ export function layOutDay<Item extends GridSession>(sessions: Item[]): Block<Ite
 
 /** Sessions outside the week are left out. */
 export function layOutWeek<Item extends GridSession>(sessions: Item[], monday: string): Column<Item>[] {
-  const byDay = new Map(Array.from({ length: 7 }, (_, index): [string, Item[]] => [addLocalDays(monday, index), []]));
+  const byDay = new Map(weekFrom(monday).map((day): [string, Item[]] => [day, []]));
   for (const session of sessions) byDay.get(dateOf(localStartOf(session)))?.push(session);
 
   const columns: Column<Item>[] = [];

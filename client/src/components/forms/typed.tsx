@@ -1,8 +1,9 @@
-import { parseMoney, toDecimal } from '@eightcount/contract/rules/money';
+import { parseMoney } from '@eightcount/contract/rules/money';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '../../core/form';
+import { useFormat } from '../../core/format';
 import { Field } from '../inputs/Field';
 import { TextBox, type TextBoxProps } from '../inputs/TextBox';
 
@@ -75,7 +76,8 @@ export function FormMoney<Values extends FieldValues, Output>({
   ...props
 }: FieldProps<Values, Output> & { currency: string }): ReactNode {
   const { t } = useTranslation();
-  const write = (cents: number): string => toDecimal(cents, currency).replace('.', t('decimalMark'));
+  const format = useFormat();
+  const write = (cents: number): string => format.typedAmount(cents, currency);
 
   return (
     <FormNumeric

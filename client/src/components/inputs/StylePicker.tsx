@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../core/format';
+import { toggled } from '../../core/toggled';
 import { Button } from '../buttons/Button';
 import { Chip } from '../buttons/Chip';
 import { Sheet } from '../layout/Sheet';
@@ -16,8 +17,6 @@ interface Props {
 export function StylePicker({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const toggle = (id: StyleId): void =>
-    onChange(value.includes(id) ? value.filter((each) => each !== id) : [...value, id]);
 
   return (
     <View className="gap-3">
@@ -26,7 +25,12 @@ export function StylePicker({ value, onChange }: Props): ReactNode {
           <Text variant="label">{t(`styleFamily.${family}`)}</Text>
           <View className="flex-row flex-wrap gap-x-2">
             {STYLE_IDS.filter((id) => STYLES[id].family === family).map((id) => (
-              <Chip key={id} label={format.style(id)} isSelected={value.includes(id)} onPress={() => toggle(id)} />
+              <Chip
+                key={id}
+                label={format.style(id)}
+                isSelected={value.includes(id)}
+                onPress={() => onChange(toggled(value, id))}
+              />
             ))}
           </View>
         </View>

@@ -9,7 +9,9 @@ import { Picture } from '../pictures/Picture';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
-/** A video in a grid or a carousel. It is as wide as its parent, and a third higher. */
+export const TILE_RATIO = 3 / 4;
+
+/** A video in a grid or a carousel. It is as wide as its parent. */
 export function VideoTile({ video, onPress }: { video: Video; onPress(): void }): ReactNode {
   const { t } = useTranslation('videos');
   const { colors } = useTheme();
@@ -21,7 +23,7 @@ export function VideoTile({ video, onPress }: { video: Video; onPress(): void })
       aria-label={t('videoBy', { title, name: authorOf(video).name })}
       onPress={() => onPress()}
       className="w-full justify-end overflow-hidden rounded-2xl bg-black active:opacity-70"
-      style={{ aspectRatio: 3 / 4 }}
+      style={{ aspectRatio: TILE_RATIO }}
     >
       {video.thumbnailUrl ? <Picture url={video.thumbnailUrl} /> : null}
       <View className="gap-1 px-2.5 pb-2.5 pt-8">

@@ -1,3 +1,4 @@
+import { PrivacyScreen, TermsScreen } from '../../screens/account/textScreens';
 import { CodeScreen } from '../../screens/auth/CodeScreen';
 import { FirstRunScreen } from '../../screens/auth/FirstRunScreen';
 import { WelcomeScreen } from '../../screens/auth/WelcomeScreen';
@@ -21,7 +22,7 @@ import { videoScreens } from './videos';
 
 export const SIGNED_OUT_SCREENS = { Welcome: WelcomeScreen, Code: CodeScreen };
 
-export const FIRST_RUN_SCREENS = { FirstRun: FirstRunScreen, ...accountScreens };
+export const FIRST_RUN_SCREENS = { FirstRun: FirstRunScreen, Terms: TermsScreen, Privacy: PrivacyScreen };
 
 export const SIGNED_IN_SCREENS = {
   Tabs,

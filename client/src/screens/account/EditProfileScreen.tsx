@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormStyles } from '../../components/forms/picked';
 import { FormText } from '../../components/forms/typed';
 import { FormScreen } from '../../components/layout/FormScreen';
-import { useSchemaForm } from '../../core/form';
+import { AS_IF_TYPED, useSchemaForm } from '../../core/form';
 import { showToast } from '../../core/toast';
 import { useMe, useUpdateMe } from '../../hooks/users';
 import type { ScreenProps } from '../../routes/params';
@@ -15,7 +15,6 @@ import { RolePicker } from '../users/RolePicker';
 import { OwnPicture } from './OwnPicture';
 
 const profileFields = userFields.omit({ language: true, timezone: true, units: true });
-const AS_EDIT = { shouldDirty: true };
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
   const { t } = useTranslation(['account', 'common']);
@@ -25,9 +24,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const updateMe = useUpdateMe({ showsOwnFailure: true });
 
   function moveTo(place: Place): void {
-    form.setValue('city', place.name, AS_EDIT);
-    form.setValue('lat', place.lat, AS_EDIT);
-    form.setValue('lng', place.lng, AS_EDIT);
+    form.setValue('city', place.name, AS_IF_TYPED);
+    form.setValue('lat', place.lat, AS_IF_TYPED);
+    form.setValue('lng', place.lng, AS_IF_TYPED);
   }
 
   async function save(changes: UserChanges): Promise<void> {
@@ -49,7 +48,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       <FormText control={form.control} name="bio" label={t('profile.bio')} hint={t('profile.bioHint')} multiline />
       <FormStyles control={form.control} name="favStyles" label={t('profile.styles')} />
       <PlaceField label={t('profile.city')} shown={pickedCity} onPick={moveTo} />
-      <RolePicker value={pickedRoles} onChange={(picked) => form.setValue('roles', picked, AS_EDIT)} />
+      <RolePicker value={pickedRoles} onChange={(picked) => form.setValue('roles', picked, AS_IF_TYPED)} />
     </FormScreen>
   );
 }

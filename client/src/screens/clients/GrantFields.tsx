@@ -9,11 +9,11 @@ import { FormDateTime } from '../../components/forms/picked';
 import { FormText } from '../../components/forms/typed';
 import { ChipsField } from '../../components/inputs/ChipsField';
 import { FormCredits, FormKind, USUAL_CREDITS } from '../../components/plans/passFields';
+import { AS_IF_TYPED } from '../../core/form';
 import { today } from '../../core/wallClock';
 import { useStudioPlans } from '../../hooks/plans';
 
 const USUAL_DAYS = 30;
-const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
 
 /** Its id keeps a second try, after a lost reply, from granting twice. */
 export function blankGrant(): NewClientPass {

@@ -11,6 +11,7 @@ import { Field } from '../../components/inputs/Field';
 import { StylesField } from '../../components/inputs/StylesField';
 import { Sheet } from '../../components/layout/Sheet';
 import { countFilters, NAMED_DAYS, NO_FILTERS, pickedDateOf, type Area, type Filters } from '../../core/sessionFilters';
+import { toggled } from '../../core/toggled';
 import { today } from '../../core/wallClock';
 import { useFilters, useNearbyStudios } from '../../hooks/discover';
 import { changeFilters, useDiscoverChoices } from '../../stores/discover';
@@ -19,8 +20,6 @@ import { useDistance } from './useDistance';
 
 function LevelFilter({ value }: { value: Level[] }): ReactNode {
   const { t } = useTranslation(['discover', 'common']);
-  const toggle = (picked: Level): void =>
-    changeFilters({ levels: value.includes(picked) ? value.filter((each) => each !== picked) : [...value, picked] });
 
   return (
     <Field label={t('filters.level')}>
@@ -30,7 +29,7 @@ function LevelFilter({ value }: { value: Level[] }): ReactNode {
             key={each}
             label={t(`common:level.${each}`)}
             isSelected={value.includes(each)}
-            onPress={() => toggle(each)}
+            onPress={() => changeFilters({ levels: toggled(value, each) })}
           />
         ))}
       </View>

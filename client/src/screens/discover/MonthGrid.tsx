@@ -1,4 +1,4 @@
-import { addLocalDays, mondayOf } from '@eightcount/contract/rules/localDates';
+import { mondayOf, weekFrom } from '@eightcount/contract/rules/localDates';
 import { addLocalMonths, daysOfMonth, monthOf } from '@eightcount/contract/rules/months';
 import type { CalendarDay } from '@eightcount/contract/schemas/discover';
 import type { ReactNode } from 'react';
@@ -17,8 +17,6 @@ interface Props {
   chosenDay: string;
   onChoose(day: string): void;
 }
-
-const weekFrom = (monday: string): string[] => Array.from({ length: 7 }, (_, index) => addLocalDays(monday, index));
 
 function MonthSwitcher({ chosenDay, onChoose }: Omit<Props, 'busyDays'>): ReactNode {
   const { t } = useTranslation('discover');

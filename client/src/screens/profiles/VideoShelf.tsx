@@ -5,14 +5,13 @@ import { Button } from '../../components/buttons/Button';
 import { FailureNotice } from '../../components/feedback/Notice';
 import { Carousel } from '../../components/layout/Carousel';
 import { Section } from '../../components/layout/Section';
-import { VideoTile } from '../../components/video/VideoTile';
+import { TILE_RATIO, VideoTile } from '../../components/video/VideoTile';
 import { useVideoList } from '../../hooks/videos';
 import type { RootParams } from '../../routes/params';
 import { useOpenPlayer } from '../training/useOpenPlayer';
 
 const SHOWN_VIDEOS = 8;
 const VIDEOS_A_PAGE = 2;
-const TILE_RATIO = 3 / 4;
 
 /** The newest videos of a teacher, a studio or a session. Without any, it takes no room. */
 export function VideoShelf({ filter }: { filter: RootParams['AllVideos'] }): ReactNode {

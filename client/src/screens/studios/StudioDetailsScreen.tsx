@@ -10,27 +10,18 @@ import { MenuGroup } from '../../components/menus/MenuGroup';
 import { LinkRow } from '../../components/menus/rows';
 import { Picture } from '../../components/pictures/Picture';
 import { Icon } from '../../components/text/Icon';
-import { useConfirm } from '../../core/confirm';
-import { showFailure } from '../../core/toast';
+import { usePictureActions } from '../../core/pictureActions';
 import { useSetStudioPicture, useStudio } from '../../hooks/studios';
-import { usePorts } from '../../providers/ports';
 import type { ScreenProps } from '../../routes/params';
 import { nameOfZone } from './fields';
 
 function StudioPicture({ studio: { id, pictureUrl } }: { studio: Studio }): ReactNode {
   const { t } = useTranslation('studios');
-  const { library } = usePorts();
-  const confirm = useConfirm();
   const setPicture = useSetStudioPicture(id);
-
-  async function pick(): Promise<void> {
-    const uri = await library.pickPicture().catch(showFailure);
-    if (uri) setPicture.mutate(uri);
-  }
-
-  async function askToRemove(): Promise<void> {
-    if (await confirm(t('details.removeQuestion', { returnObjects: true }))) setPicture.mutate(null);
-  }
+  const { pick, askToRemove } = usePictureActions(
+    setPicture.mutate,
+    t('details.removeQuestion', { returnObjects: true }),
+  );
 
   return (
     <View className="gap-2">

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormNumber, FormText } from '../../components/forms/typed';
+import { AS_IF_TYPED } from '../../core/form';
 import type { Coordinates } from '../../ports/location';
 import { PlaceField } from '../places/PlaceField';
 import { CurrencyField } from './CurrencyField';
@@ -12,8 +13,6 @@ import { PinField } from './PinField';
 interface Props {
   form: UseFormReturn<NewStudio, unknown, NewStudio>;
 }
-
-const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
 
 export const nameOfZone = (timezone: string): string => timezone.replace(/_/g, ' ');
 

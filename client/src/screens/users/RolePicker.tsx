@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '../../components/menus/MenuGroup';
 import { SwitchRow } from '../../components/menus/rows';
+import { toggled } from '../../core/toggled';
 
 const ROLES = [
   { role: 'teacher', icon: 'human-male-board' },
@@ -21,7 +22,7 @@ export function RolePicker({ value, onChange }: { value: Role[]; onChange(roles:
           label={t(`roles.${role}.label`)}
           detail={t(`roles.${role}.detail`)}
           isOn={value.includes(role)}
-          onChange={(isOn) => onChange(isOn ? [...value, role] : value.filter((each) => each !== role))}
+          onChange={() => onChange(toggled(value, role))}
         />
       ))}
     </MenuGroup>

@@ -24,7 +24,7 @@ interface SheetProps {
   onClose(): void;
 }
 
-function SessionSheet({ studioId, value, onPick, onClose }: SheetProps): ReactNode {
+function LinkableSessionsSheet({ studioId, value, onPick, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation(['videos', 'common']);
   const format = useFormat();
   const dayHeading = useDayHeading();
@@ -93,7 +93,9 @@ export function LinkedSessionField({
         shown={value ? `${value.title} · ${format.dayAndTime(localStartOf(value))}` : t('noSession')}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <SessionSheet studioId={studioId} value={value} onPick={pick} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <LinkableSessionsSheet studioId={studioId} value={value} onPick={pick} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

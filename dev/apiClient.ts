@@ -43,9 +43,9 @@ export class ApiClient {
 }
 
 /** The body of a multipart route. */
-export function formWith(file: Uint8Array, fields: Record<string, string> = {}): FormData {
+export function formWith(file: Uint8Array | Blob, fields: Record<string, unknown> = {}, fileName = 'upload'): FormData {
   const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  form.append('file', new Blob([new Uint8Array(file)]), 'upload');
+  for (const [name, value] of Object.entries(fields)) if (value !== undefined) form.append(name, String(value));
+  form.append('file', file instanceof Blob ? file : new Blob([new Uint8Array(file)]), fileName);
   return form;
 }

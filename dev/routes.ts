@@ -6,8 +6,12 @@ import { z } from 'zod';
 const receivedMail = z.object({ to: z.string(), subject: z.string(), text: z.string(), html: z.string() });
 export type ReceivedMail = z.output<typeof receivedMail>;
 
-export function signInCodeIn(mail: ReceivedMail | undefined): string | undefined {
-  return mail && /^\d{6}$/m.exec(mail.text)?.[0];
+export function signInCodeIn(mail: ReceivedMail): string | undefined {
+  return /^\d{6}$/m.exec(mail.text)?.[0];
+}
+
+export function newestCodeAmong(mails: ReceivedMail[]): string {
+  return mails.map(signInCodeIn).findLast(Boolean) ?? '';
 }
 
 const purchase = z.object({ providerRef: z.string() });

@@ -2,7 +2,8 @@ import { authRoutes } from '@eightcount/contract/routes/auth';
 import { userRoutes } from '@eightcount/contract/routes/users';
 import type { UserChanges } from '@eightcount/contract/schemas/users';
 import { ApiClient } from '../apiClient';
-import { newestCodeTo, type Mailbox } from '../server/mailbox';
+import { newestCodeAmong } from '../routes';
+import type { Mailbox } from '../server/mailbox';
 
 export type Account = ApiClient & { id: string; email: string };
 
@@ -13,7 +14,7 @@ const IN_BERLIN = { city: 'Berlin', lat: 52.52437, lng: 13.41053, timezone: TIME
 export async function signUp(url: string, mailbox: Mailbox, email: string, profile: UserChanges): Promise<Account> {
   const visitor = new ApiClient(url);
   await visitor.call(authRoutes.requestCode, { body: { email } });
-  const code = newestCodeTo(mailbox, email);
+  const code = newestCodeAmong(mailbox.mailsTo(email));
   const { token, user } = await visitor.call(authRoutes.verifyCode, { body: { email, code } });
 
   const api = new ApiClient(url, token);

@@ -2,13 +2,14 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { signInCodeIn, type ReceivedMail } from '../routes';
+import type { ReceivedMail } from '../routes';
 
 export interface Mailbox {
   url: string;
   mails: ReceivedMail[];
   state: 'up' | 'down' | 'hanging';
   onMail?: (mail: ReceivedMail) => void;
+  mailsTo(address: string): ReceivedMail[];
   close(): Promise<void>;
 }
 
@@ -39,11 +40,8 @@ export async function startMailbox(): Promise<Mailbox> {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     mails: [],
     state: 'up',
+    mailsTo: (address) => mailbox.mails.filter(({ to }) => to === address),
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
   return mailbox;
-}
-
-export function newestCodeTo({ mails }: Mailbox, email: string): string {
-  return signInCodeIn(mails.findLast((mail) => mail.to === email && signInCodeIn(mail))) ?? '';
 }

@@ -56,7 +56,7 @@ function testEndpoints(server: DevServer): Endpoint[] {
     endpoint(testRoutes.runJobs, () => runJobs(server)),
     endpoint(testRoutes.chargeRenewal, (_, { body }) => server.billing.chargeRenewal(body.providerRef, body.outcome)),
     endpoint(testRoutes.setClock, (_, { body }) => server.clock.set(body.now)),
-    endpoint(testRoutes.mails, (_, { query }) => server.mailbox.mails.filter((mail) => mail.to === query.to)),
+    endpoint(testRoutes.mails, (_, { query }) => server.mailbox.mailsTo(query.to)),
     endpoint(testRoutes.setOutages, (_, { body }) => {
       server.billing.isDown = body.includes('billing');
       server.push.isDown = body.includes('push');

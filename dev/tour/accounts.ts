@@ -12,7 +12,7 @@ import { mondayOf } from '@eightcount/contract/rules/localDates';
 import { formWith } from '../apiClient';
 import { drawPortrait } from '../art/pictures';
 import { TEACHERS } from '../demo/cast';
-import { newestCodeTo } from '../server/mailbox';
+import { newestCodeAmong } from '../routes';
 import { BERLIN, type Cast, type Undo } from './tour';
 
 export async function tourAccounts({ server, visitor, dancer, teacher }: Cast): Promise<Undo> {
@@ -21,7 +21,7 @@ export async function tourAccounts({ server, visitor, dancer, teacher }: Cast): 
   await visitor.call(systemRoutes.info);
   await visitor.call(userRoutes.styles);
   await visitor.call(authRoutes.requestCode, { body: { email, language: 'de' } });
-  await visitor.call(authRoutes.verifyCode, { body: { email, code: newestCodeTo(server.mailbox, email) } });
+  await visitor.call(authRoutes.verifyCode, { body: { email, code: newestCodeAmong(server.mailbox.mailsTo(email)) } });
 
   await dancer.call(userRoutes.me);
   await dancer.send(userRoutes.setPicture, {}, formWith(await drawPortrait(TEACHERS.jun.look)));

@@ -1,4 +1,4 @@
-import { signInCodeIn, testRoutes } from '../../routes';
+import { newestCodeAmong, testRoutes } from '../../routes';
 import type { Scene } from '../scene';
 
 const NEWCOMER = 'newcomer@eightcount.example';
@@ -13,7 +13,7 @@ export const authScenes: Scene[] = [
       await type('Sign-in code', '123');
       await shoot('auth-code');
       const mails = await demo.logins.dancer.call(testRoutes.mails, { query: { to: NEWCOMER } });
-      await type('Sign-in code', signInCodeIn(mails.at(-1)) ?? '');
+      await type('Sign-in code', newestCodeAmong(mails));
       await type('Display name', 'Noa Newcomer');
       await shoot('auth-name');
       await tap('Next', 'House', 'Popping');

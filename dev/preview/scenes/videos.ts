@@ -1,4 +1,5 @@
 import { videoRoutes } from '@eightcount/contract/routes/videos';
+import { formWith } from '../../apiClient';
 import { clipOf } from '../../demo/clips';
 import { testRoutes } from '../../routes';
 import type { Hands, Scene } from '../scene';
@@ -16,10 +17,7 @@ async function dragFirstHandle({ page }: Hands): Promise<void> {
 }
 
 async function postBrokenFile({ demo }: Hands): Promise<string> {
-  const form = new FormData();
-  form.append('styleIds', 'house');
-  form.append('caption', 'Loft floorwork, take two');
-  form.append('file', new Blob(['not a video']), 'clip.mp4');
+  const form = formWith(new Blob(['not a video']), { styleIds: 'house', caption: 'Loft floorwork, take two' });
   const { id } = await demo.logins.teacher.send(videoRoutes.upload, {}, form);
   await demo.logins.teacher.call(testRoutes.runJobs);
   return id;

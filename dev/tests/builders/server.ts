@@ -1,4 +1,4 @@
-import { signInCodeIn, testRoutes } from '../../routes';
+import { newestCodeAmong, testRoutes } from '../../routes';
 import { aVisitor } from './people';
 
 export const runJobs = () => aVisitor().call(testRoutes.runJobs);
@@ -12,5 +12,5 @@ export const setOutages = (...down: ('billing' | 'push' | 'mail')[]) =>
 export const mailsTo = (to: string) => aVisitor().call(testRoutes.mails, { query: { to } });
 
 export async function newestCodeFor(email: string) {
-  return signInCodeIn((await mailsTo(email)).at(-1)) ?? '';
+  return newestCodeAmong(await mailsTo(email));
 }

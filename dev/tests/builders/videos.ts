@@ -4,7 +4,7 @@ import { existsSync, mkdirSync, readFileSync, renameSync } from 'node:fs';
 import path from 'node:path';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import type { NewVideo } from '@eightcount/contract/schemas/videos';
-import type { ApiClient } from '../../apiClient';
+import { formWith, type ApiClient } from '../../apiClient';
 import { aPerson } from './people';
 import { runJobs } from './server';
 
@@ -37,12 +37,8 @@ type VideoOptions = Partial<NewVideo> & { durationSec?: number; content?: Uint8A
 
 /** Uploads a clip, tagged House unless told otherwise, and leaves it processing. */
 export function anUpload(creator: ApiClient, { durationSec, content, fileName, ...fields }: VideoOptions = {}) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries({ caption: 'Footwork combo', styleIds: ['house'], ...fields })) {
-    if (value !== undefined) form.append(name, String(value));
-  }
-  const bytes = new Uint8Array(content ?? readFileSync(aClip({ durationSec })));
-  form.append('file', new Blob([bytes]), fileName ?? 'clip.mp4');
+  const file = content ?? readFileSync(aClip({ durationSec }));
+  const form = formWith(file, { caption: 'Footwork combo', styleIds: ['house'], ...fields }, fileName);
   return creator.send(videoRoutes.upload, {}, form);
 }
 

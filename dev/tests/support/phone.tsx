@@ -2,6 +2,7 @@ import { existsSync, openAsBlob } from 'node:fs';
 import type { Ports } from '@eightcount/client/src/ports';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, Linking, Pressable, TextInput, View } from 'react-native';
+import { formWith } from '../../apiClient';
 import { createFakeBilling } from '../../billing.fake';
 import { createFakePush } from '../../push.fake';
 
@@ -53,11 +54,8 @@ export function resetPhone() {
   });
 }
 
-async function upload({ uri, url, headers, fields = {}, onProgress, signal }) {
-  const body = new FormData();
-  for (const [name, value] of Object.entries(fields)) body.append(name, value);
-  body.append('file', await openAsBlob(uri), 'picked');
-
+async function upload({ uri, url, headers, fields, onProgress, signal }) {
+  const body = formWith(await openAsBlob(uri), fields);
   const response = await fetch(url, { method: 'POST', headers, body, signal });
   onProgress?.(1);
   if (phone.uploadRepliesToLose-- > 0) throw new Error('The connection was lost');

@@ -1,5 +1,6 @@
 import { sessionRoutes } from '@eightcount/contract/routes/sessions';
 import { studioRoutes } from '@eightcount/contract/routes/studios';
+import { formWith } from '@eightcount/dev/apiClient';
 import { bookByCard } from '@eightcount/dev/tests/builders/bookings';
 import { notificationsOf } from '@eightcount/dev/tests/builders/notifications';
 import { aPerson } from '@eightcount/dev/tests/builders/people';
@@ -60,9 +61,7 @@ test('a replaced picture is removed', async () => {
   const png = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
     .png()
     .toBuffer();
-  const form = new FormData();
-  form.append('file', new Blob([png]));
-  const upload = () => studio.owner.send(studioRoutes.setPicture, { params: { id: studio.id } }, form);
+  const upload = () => studio.owner.send(studioRoutes.setPicture, { params: { id: studio.id } }, formWith(png));
 
   const [older, newer] = [await upload(), await upload()];
   await server.runJobs();

@@ -1,3 +1,4 @@
+import { formWith } from '@eightcount/dev/apiClient';
 import sharp from 'sharp';
 
 /** A photo that names its photographer and where it was taken. */
@@ -6,7 +7,5 @@ export async function aPhotoForm() {
     .withExif({ IFD0: { Artist: 'Xenia' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '52/1 31/1 0/1' } })
     .jpeg()
     .toBuffer();
-  const form = new FormData();
-  form.append('file', new Blob([photo]), 'xenia.jpg');
-  return form;
+  return formWith(photo, {}, 'xenia.jpg');
 }

@@ -8,7 +8,7 @@ import { aPerson } from '../builders/people';
 import { aDancerWithPack, creditsLeft } from '../builders/plans';
 import { runJobs, setServerTime } from '../builders/server';
 import { aSession, aStudio, aTeacherAt } from '../builders/studios';
-import { openApp, setAirplaneMode } from '../support/app';
+import { openApp, openDashboard, setAirplaneMode } from '../support/app';
 import { showCode } from '../support/camera';
 import { findControl, findText, tap, type } from '../support/hands';
 import { phone } from '../support/phone';
@@ -20,7 +20,7 @@ async function aClassToday(options = {}) {
 }
 
 async function openFromDashboard(studio, control) {
-  openApp({ as: studio.owner, link: linkUrl('Dashboard', studio.id) });
+  openDashboard(studio);
   await tap(control);
 }
 

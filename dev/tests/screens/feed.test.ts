@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import * as downloadHooks from '@eightcount/client/src/hooks/downloads';
 import * as reactionHooks from '@eightcount/client/src/hooks/reactions';
 import { videoService } from '@eightcount/client/src/services/videos';
-import { authRoutes } from '@eightcount/contract/routes/auth';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -11,31 +10,13 @@ import { aPerson } from '../builders/people';
 import { follow } from '../builders/profiles';
 import { runJobs, setServerTime } from '../builders/server';
 import { aSession, aStudio } from '../builders/studios';
-import { aClip, aCreator, anUpload, aReadyVideo } from '../builders/videos';
-import { closeApp, openApp, setAirplaneMode, setAppState } from '../support/app';
-import { answerAlert, findControl, findText, tap, type } from '../support/hands';
-import { phone } from '../support/phone';
+import { aClip, anUpload, aReadyVideo } from '../builders/videos';
+import { openApp, setAppState } from '../support/app';
+import { openFeed, playing, untilPlaying, untilSilent } from '../support/feed';
+import { findControl, findText, tap, type } from '../support/hands';
 import { livePlayers } from '../support/video.fake';
 
 afterEach(() => void jest.restoreAllMocks());
-
-const playing = () => livePlayers().filter((player) => player.playing);
-const untilPlaying = (part: string) =>
-  waitFor(() => expect(playing().map((player) => player.uri)).toEqual([expect.stringContaining(part)]));
-const untilSilent = () => waitFor(() => expect(playing()).toHaveLength(0));
-
-/** Opens a dancer's feed on these videos, from the top down, and waits until one plays. */
-async function openFeed(uploads = [{}], profile = {}) {
-  const teacher = await aCreator('Tara Teacher');
-  const videos = [];
-  for (const options of uploads.toReversed()) videos.unshift(await anUpload(teacher, options));
-  await runJobs();
-
-  const dancer = await aPerson(profile);
-  openApp({ as: dancer });
-  await waitFor(() => expect(playing()).toHaveLength(1));
-  return { teacher, dancer, videos };
-}
 
 async function swipeTo(index: number) {
   const card = await findControl('Train');
@@ -48,11 +29,6 @@ async function swipeTo(index: number) {
       contentSize: { ...page, height: 11 * page.height },
     },
   });
-}
-
-async function saveAndDownload() {
-  await tap('Save');
-  await waitFor(() => expect(phone.downloads.size).toBe(2));
 }
 
 test('a swipe plays the next video, with players for its two neighbours and no others', async () => {
@@ -211,49 +187,4 @@ test('a tap on its own tab brings the feed new videos', async () => {
   await tap('Feed');
 
   await untilPlaying(newest.id);
-});
-
-test('after a restart in airplane mode, a saved video plays from its file under a banner', async () => {
-  const { videos } = await openFeed();
-  await saveAndDownload();
-  await closeApp();
-
-  setAirplaneMode(true);
-  openApp();
-
-  expect(await findText("You're offline. Showing your saved videos.")).toBeOnTheScreen();
-  await untilPlaying(`file:///downloads/${videos[0].id}.mp4`);
-});
-
-test('taking a video off Saved deletes its files', async () => {
-  await openFeed();
-  await saveAndDownload();
-
-  await tap('Me', 'Saved', 'Remove from Saved');
-
-  await findText(/Save videos in the feed/);
-  await waitFor(() => expect(phone.downloads.size).toBe(0));
-});
-
-test('turning downloads off frees their space', async () => {
-  await openFeed();
-  await saveAndDownload();
-  await tap('Me', 'Saved', 'Downloads');
-  await findText('1 MB of 500 MB');
-
-  await tap('Download saved videos');
-  await answerAlert('Turn off');
-
-  expect(await findText('0 MB of 500 MB')).toBeOnTheScreen();
-  expect(phone.downloads.size).toBe(0);
-});
-
-test('a sign-out deletes the downloads', async () => {
-  const { dancer } = await openFeed();
-  await saveAndDownload();
-
-  await dancer.call(authRoutes.signOutEverywhere);
-
-  await findControl('Send code');
-  expect(phone.downloads.size).toBe(0);
 });

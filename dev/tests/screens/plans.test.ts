@@ -8,7 +8,7 @@ import { grantToAddress } from '../builders/clients';
 import { aPerson } from '../builders/people';
 import { aDancerWithPack, aMember, aPlan, creditsLeft, passesOf, payForPlan, reachRenewal } from '../builders/plans';
 import { aStudio } from '../builders/studios';
-import { openApp, switchTo } from '../support/app';
+import { openApp, openDashboard, switchTo } from '../support/app';
 import { answerAlert, findText, tap, type, waitUntilGone } from '../support/hands';
 import { phone } from '../support/phone';
 
@@ -23,10 +23,6 @@ async function openShop(ports) {
   await tap('Starter', 'Buy another pass');
   await findText('10 classes');
   return { dancer, plan };
-}
-
-function openDashboard(studio) {
-  openApp({ as: studio.owner, link: linkUrl('Dashboard', studio.id) });
 }
 
 test('a dancer buys a pack, and is taken back to where they were', async () => {

@@ -8,7 +8,7 @@ import { aNote, practise, timelineOf } from '../builders/progress';
 import { runJobs, setServerTime } from '../builders/server';
 import { aSession, aStudio } from '../builders/studios';
 import { aCreator, aReadyVideo } from '../builders/videos';
-import { closeApp, openApp, setAirplaneMode } from '../support/app';
+import { closeApp, openApp, openDashboard, setAirplaneMode } from '../support/app';
 import { answerAlert, findControl, findText, pickDateOrTime, tap, type } from '../support/hands';
 import { phone } from '../support/phone';
 import { playFor } from '../support/video.fake';
@@ -27,7 +27,7 @@ async function openDashboardAfterANoShow() {
   await bookByCard(await aPerson({ displayName: 'Zoë' }), session, { videoId: video.id });
   await setServerTime(new Date());
   await runJobs();
-  openApp({ as: studio.owner, link: linkUrl('Dashboard', studio.id) });
+  openDashboard(studio);
   return session;
 }
 

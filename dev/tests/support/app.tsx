@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { App } from '@eightcount/client/src/App';
 import { TOKEN_KEY } from '@eightcount/client/src/services/start';
+import { linkUrl } from '@eightcount/contract/links';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render } from '@testing-library/react-native';
 import { stores } from 'zustand';
@@ -17,6 +18,8 @@ export function openApp({ as, link = null, ports } = {}) {
   phone.launchLink = link;
   running = render(<App ports={{ ...portsOfPhone(), ...ports }} />);
 }
+
+export const openDashboard = (studio) => openApp({ as: studio.owner, link: linkUrl('Dashboard', studio.id) });
 
 /** Ends the app's process: its memory is gone, and what it stored stays. */
 export async function closeApp() {

@@ -1,13 +1,20 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { failureCode } from '../core/failure';
+import { failureCode, isPassing } from '../core/failure';
 import { onSignOut } from '../stores/auth';
+import { useServerStore } from '../stores/connection';
 import { createPersister } from './persister';
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onSuccess: () => useServerStore.setState({ isAnswering: true }),
+      onError(error) {
+        if (failureCode(error) !== 'offline') useServerStore.setState({ isAnswering: !isPassing(error) });
+      },
+    }),
     defaultOptions: {
       // Offline, a call fails at once and says so. By default it would wait unseen, and book hours later.
       mutations: { networkMode: 'always' },

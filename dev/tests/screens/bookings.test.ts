@@ -1,5 +1,6 @@
+import { http } from '@eightcount/client/src/services/api';
 import { linkUrl } from '@eightcount/contract/links';
-import { beforeEach, describe, expect, test } from '@jest/globals';
+import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
@@ -9,7 +10,7 @@ import { aDancerWithPack, creditsLeft } from '../builders/plans';
 import { runJobs, setServerTime } from '../builders/server';
 import { aSession, aStudio, aWeeklyClass } from '../builders/studios';
 import { aReadyVideo } from '../builders/videos';
-import { closeApp, openApp, setAirplaneMode } from '../support/app';
+import { closeApp, openApp, setAirplaneMode, setAppState } from '../support/app';
 import { answerAlert, findText, tap } from '../support/hands';
 import { phone } from '../support/phone';
 
@@ -227,5 +228,38 @@ describe('offline, nine days later', () => {
 
     const lines = await screen.findAllByText(/^(Class |Already over)/);
     expect(lines.map((line) => line.props.children)).toEqual(['Class to come', 'Already over', 'Class gone by']);
+  });
+});
+
+describe('on a signal that is too weak for an answer', () => {
+  const BANNER = "Eightcount isn't answering";
+  let silence;
+
+  function unlockPhone() {
+    setAppState('background');
+    setAppState('active');
+  }
+
+  beforeEach(async () => {
+    const dancer = await aPerson();
+    openTicket(dancer, await bookByCard(dancer, await aSession(await aStudio())));
+    await findCode();
+    silence = jest.spyOn(http, 'request').mockRejectedValue(new Error('Timed out'));
+    unlockPhone();
+    await findText(BANNER);
+  });
+
+  afterEach(() => silence.mockRestore());
+
+  test('a ticket stays, under a banner', async () => {
+    expect(await findCode()).toBeOnTheScreen();
+  });
+
+  test('the banner goes with the next answer', async () => {
+    silence.mockRestore();
+
+    unlockPhone();
+
+    await waitFor(() => expect(screen.queryByText(BANNER)).toBeNull());
   });
 });

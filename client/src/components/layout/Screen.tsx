@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../buttons/IconButton';
-import { OfflineBanner } from '../feedback/OfflineBanner';
+import { ConnectionBanner } from '../feedback/ConnectionBanner';
 import { PullToRefresh } from '../feedback/PullToRefresh';
 import { Text } from '../text/Text';
 
@@ -57,7 +57,7 @@ export function Screen({ footer, scrolls = true, onRefresh, children, ...header 
   return (
     <View className="flex-1 bg-canvas" style={{ paddingTop: insets.top, paddingBottom: bottomInset }}>
       <Header {...header} />
-      <OfflineBanner />
+      <ConnectionBanner />
       {scrolls ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + 2 * GUTTER}

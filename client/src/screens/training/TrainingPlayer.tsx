@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/buttons/IconButton';
-import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { useBackButton } from '../../core/backButton';
 import type { PlayableVideo } from '../../hooks/videos';
 import { VideoMenu } from '../videos/VideoMenu';
@@ -58,7 +58,7 @@ export function TrainingPlayer({ video, opening }: Props): ReactNode {
       <View className="flex-1 bg-black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <AwakeWhilePlaying />
         <PlayerHeader video={video} />
-        <OfflineBanner />
+        <ConnectionBanner />
         <View className="min-h-40 flex-1">
           <Stage video={video} player={player} tools={tools} />
           <View className="absolute left-2 top-1 rounded-full bg-scrim">

@@ -8,7 +8,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { TAB_ROLE } from '../../../components/buttons/Segments';
-import { OfflineBanner } from '../../../components/feedback/OfflineBanner';
+import { ConnectionBanner } from '../../../components/feedback/ConnectionBanner';
 import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
 import { useFormat } from '../../../core/format';
@@ -83,7 +83,7 @@ export function FeedHeader({ filter, onPickStyles }: Props): ReactNode {
         locations={[0.35, 1]}
         style={StyleSheet.absoluteFill}
       />
-      <OfflineBanner text={t('feed.offline')} />
+      <ConnectionBanner offlineText={t('feed.offline')} />
       {isOnline && (
         <View pointerEvents="box-none" className="flex-row items-center justify-between px-2.5 pt-1">
           <View className="w-12">

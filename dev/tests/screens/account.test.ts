@@ -147,3 +147,16 @@ test('the export reaches the share sheet as one JSON file', async () => {
   await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
   expect(JSON.parse(Buffer.from(phone.sharedFiles[0].bytes).toString()).account.displayName).toBe('Ana Example');
 });
+
+test.each([
+  [['dancer'], 'Dancing'],
+  [['dancer', 'teacher'], 'Teach and post'],
+  [['dancer', 'teacher', 'owner'], 'Studio Dashboard'],
+])('for the roles %j, Me begins with %s', async (roles, group) => {
+  openApp({ as: await aPerson({ roles }) });
+
+  await tap('Me');
+  await findText('Studio Dashboard');
+
+  expect(screen.getAllByText(/^(Dancing|Teach and post|Studio Dashboard)$/)[0]).toHaveTextContent(group);
+});

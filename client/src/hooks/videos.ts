@@ -76,6 +76,6 @@ export function useUpdateVideo(id: string): Change<VideoChanges, Video> {
   });
 }
 
-export function useRemoveVideo(id: string): Change {
-  return useChange(() => videoService.remove({ params: { id } }), { onSuccess: () => hide(id) });
+export function useRemoveVideo(): Change<string> {
+  return useChange((id: string) => videoService.remove({ params: { id } }), { onSuccess: (_, id) => hide(id) });
 }

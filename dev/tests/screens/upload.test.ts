@@ -1,6 +1,6 @@
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { MEGABYTE } from '@eightcount/contract/rules/videos';
-import { expect, jest, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { runJobs } from '../builders/server';
 import { aSession, aStudio } from '../builders/studios';
@@ -92,17 +92,29 @@ test('a draft whose file the system has cleared asks for the video again', async
   expect(await videosOf(teacher)).toMatchObject([{ styleIds: ['house'] }]);
 });
 
-test('a failed video names its reason, and its caption goes into the next upload', async () => {
-  const teacher = await aCreator();
-  await aReadyVideo(teacher, { caption: 'Heel toe drill', content: Buffer.from('not a video') });
-  phone.videoToPick = { uri: aClip(), durationSec: 2, sizeBytes: 1000 };
-  openApp({ as: teacher });
+describe('a failed video', () => {
+  let teacher;
 
-  await tap('Me', 'My Videos');
-  expect(await findText(/This file isn't a video/)).toBeOnTheScreen();
+  beforeEach(async () => {
+    teacher = await aCreator();
+    await aReadyVideo(teacher, { caption: 'Heel toe drill', content: Buffer.from('not a video') });
+    openApp({ as: teacher });
+    await tap('Me', 'My Videos');
+  });
 
-  await tap('Upload again', 'Choose from your library', 'Next', 'Next');
-  expect(await screen.findByDisplayValue('Heel toe drill')).toBeOnTheScreen();
+  test('names its reason', async () => {
+    expect(await findText(/This file isn't a video/)).toBeOnTheScreen();
+  });
+
+  test('is replaced by the next upload, which keeps its caption', async () => {
+    phone.videoToPick = { uri: aClip(), durationSec: 2, sizeBytes: 1000 };
+
+    await tap('Upload again', 'Choose from your library', 'Next', 'Next', 'Post video');
+
+    await findText('Processing');
+    await waitUntilGone(/This file isn't a video/);
+    expect(await videosOf(teacher)).toMatchObject([{ caption: 'Heel toe drill', status: 'processing' }]);
+  });
 });
 
 test('a video gets a new caption and a class', async () => {

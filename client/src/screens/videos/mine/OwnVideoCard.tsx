@@ -21,11 +21,11 @@ export function OwnVideoCard({ video }: { video: OwnVideo }): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
   const confirm = useConfirm();
-  const removal = useRemoveVideo(video.id);
+  const removal = useRemoveVideo();
   const { status, failureReason, linkedSession, likeCount, commentCount } = video;
 
   async function remove(): Promise<void> {
-    if (status === 'failed' || (await confirm(t('mine.remove', { returnObjects: true })))) removal.mutate();
+    if (status === 'failed' || (await confirm(t('mine.remove', { returnObjects: true })))) removal.mutate(video.id);
   }
 
   const actions = (
@@ -54,7 +54,7 @@ export function OwnVideoCard({ video }: { video: OwnVideo }): ReactNode {
       <Button
         kind="outline"
         label={t('mine.uploadAgain')}
-        onPress={() => navigate('Upload', { studioId: video.studioId ?? undefined, details: video })}
+        onPress={() => navigate('Upload', { studioId: video.studioId ?? undefined, failed: video })}
       />
     </>
   );

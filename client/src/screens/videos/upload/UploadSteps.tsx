@@ -17,6 +17,7 @@ import { useSchemaForm } from '../../../core/form';
 import { firstTrim } from '../../../core/trim';
 import { videoDetails, type VideoDetails } from '../../../core/videoDetails';
 import { useHasFile, useSendDraft } from '../../../hooks/uploads';
+import { useRemoveVideo } from '../../../hooks/videos';
 import type { PickedVideo } from '../../../ports/library';
 import type { RootParams, ScreenProps } from '../../../routes/params';
 import { dropDraft, type Draft } from '../../../stores/uploads';
@@ -34,11 +35,12 @@ interface Props {
   start: RootParams['Upload'];
 }
 
-export function UploadSteps({ authors, start: { draft, ...start } }: Props): ReactNode {
+export function UploadSteps({ authors, start: { draft, failed, ...start } }: Props): ReactNode {
   const { t } = useTranslation(['videos', 'common']);
   const navigation = useNavigation<ScreenProps<'Upload'>['navigation']>();
   const send = useSendDraft();
-  const form = useSchemaForm(videoDetails, draft?.details ?? start.details ?? NO_DETAILS);
+  const removal = useRemoveVideo();
+  const form = useSchemaForm(videoDetails, draft?.details ?? failed ?? NO_DETAILS);
   const { isDirty } = useFormState({ control: form.control });
   const { value: styleIds, onChange: setStyleIds } = useController({ control: form.control, name: 'styleIds' }).field;
   const keptClip = useHasFile(draft) ? draft : undefined;
@@ -71,6 +73,7 @@ export function UploadSteps({ authors, start: { draft, ...start } }: Props): Rea
     if (!clip || isPosted.current) return;
     isPosted.current = true;
     if (draft) dropDraft(draft.id);
+    if (failed) removal.mutate(failed.id);
     send({ ...clip, studioId, details });
     navigation.popTo('MyVideos');
   }

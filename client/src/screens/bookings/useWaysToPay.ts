@@ -21,8 +21,12 @@ export interface WaysToPay {
 const stateOf = (pass: Subscription): PassState => ({ ...pass, periodEnd: new Date(pass.periodEnd) });
 
 function toOptions(subscriptions: Subscription[], startsAt: Date): PassOption[] {
-  return subscriptions
-    .map((pass) => ({ ...pass, obstacle: passObstacle(stateOf(pass), startsAt) }))
+  const options = subscriptions.map((pass) => ({ ...pass, obstacle: passObstacle(stateOf(pass), startsAt) }));
+  const hasUsablePass = options.some(({ obstacle }) => obstacle === null);
+
+  // A regular has many used-up packs. They are worth a row only as the reason why no pass works.
+  return options
+    .filter(({ kind, obstacle }) => !(hasUsablePass && kind === 'pack' && obstacle === 'no_credits'))
     .sort((a, b) => Number(a.obstacle !== null) - Number(b.obstacle !== null));
 }
 

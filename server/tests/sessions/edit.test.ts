@@ -105,6 +105,17 @@ test.each([
   expect(server.billing.refunds).toMatchObject([{ amountCents: 1500 }]);
 });
 
+test('the news of a substitute names them', async () => {
+  const session = await tuesday({ priceCents: 0 });
+  const dancer = await aPerson();
+  await bookFree(dancer, session);
+
+  await editSession(studio, session, { teacherId: (await aTeacherAt(studio, { displayName: 'Sam Sub' })).id });
+
+  const [{ body }] = await notificationsOf(dancer, 'session_changed');
+  expect(body).toContain('Tue 23 Mar at 19:00, with Sam Sub');
+});
+
 test('an edit that keeps the time and the teacher tells nobody', async () => {
   const session = await tuesday({ priceCents: 0 });
   const dancer = await aPerson();

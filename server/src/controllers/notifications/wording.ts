@@ -9,7 +9,8 @@ import type { NotificationDetails } from '../../queries/notifications/details';
 const LOCALES = { en: enGB, de };
 
 /** Picks among the wordings of one kind. A kind that has none of this name uses its usual one. */
-function variantOf({ kind, payload, studioName }: NotificationDetails): string | undefined {
+function variantOf({ kind, payload, studioName, teacherName }: NotificationDetails): string | undefined {
+  if (kind === 'session_changed' && teacherName) return 'taught';
   if (kind === 'pass_granted' && payload.subscriptionId) return 'held';
   return payload.content ?? (studioName === null ? 'noStudio' : undefined);
 }
@@ -26,6 +27,7 @@ export function wordNotification(details: NotificationDetails): { title: string;
   const values = {
     session: details.sessionTitle,
     studio: details.studioName,
+    teacher: details.teacherName,
     pass: details.passName,
     author: details.authorName || t('someone'),
     start: show(details.startsAt, 'dayAndTime'),

@@ -12,6 +12,7 @@ function selectDetails(db: Database) {
     .innerJoin('users as readers', 'readers.id', 'notifications.userId')
     .leftJoin('users as authors', 'authors.id', 'notifications.authorId')
     .leftJoin('sessions', (join) => join.on('sessions.id', '=', idInPayload('sessionId')))
+    .leftJoin('users as teachers', 'teachers.id', 'sessions.teacherId')
     .leftJoin('bookings', (join) => join.on('bookings.id', '=', idInPayload('bookingId')))
     .leftJoin('subscriptions', (join) => join.on('subscriptions.id', '=', idInPayload('subscriptionId')))
     .leftJoin('studios', (join) => join.on('studios.id', '=', studioId))
@@ -22,6 +23,7 @@ function selectDetails(db: Database) {
       'authors.displayName as authorName',
       'sessions.title as sessionTitle',
       'sessions.startsAt',
+      'teachers.displayName as teacherName',
       'bookings.status as bookingStatus',
       'bookings.payMethod',
       'subscriptions.name as passName',

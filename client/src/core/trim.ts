@@ -1,4 +1,5 @@
 import { MAX_VIDEO_SEC } from '@eightcount/contract/rules/videos';
+import { clamp } from './clamp';
 
 export const MIN_TRIM_SEC = 1;
 
@@ -7,8 +8,6 @@ export interface Trim {
   startSec: number;
   endSec: number;
 }
-
-const clamp = (value: number, lowest: number, highest: number): number => Math.min(Math.max(value, lowest), highest);
 
 export function firstTrim(durationSec: number): Trim {
   return { startSec: 0, endSec: Math.min(durationSec, MAX_VIDEO_SEC) };

@@ -16,6 +16,7 @@ export function localStartOf({ startsAt, utcOffsetMin }: PlacedTime): string {
 }
 
 export const dateOf = (local: string): string => local.slice(0, 10);
+export const dayOfMonth = (local: string): number => Number(local.slice(8, 10));
 export const timeOf = (local: string): string => local.slice(11, 16);
 
 export function today(utcOffsetMin?: number): string {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useFormat } from '../../core/format';
+import { dayOfMonth } from '../../core/wallClock';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
@@ -12,6 +13,13 @@ import { SLOT_COLORS, slotOf } from './GridBlock';
 
 const BACK_SWIPE_EDGE = 40;
 const SWIPE_DISTANCE = 60;
+
+const DOT_COLORS: Record<keyof typeof SLOT_COLORS, string> = {
+  class: 'bg-dot-class',
+  event: 'bg-dot-event',
+  moved: 'bg-dot-moved',
+  cancelled: 'bg-dot-cancelled',
+};
 
 interface DayButtonProps {
   column: Column<GridSession>;
@@ -31,13 +39,16 @@ function DayButton({ column: { day, blocks }, isToday, onPress }: DayButtonProps
       onPress={() => onPress()}
       className="min-h-12 flex-1 p-0.5 active:opacity-60"
     >
-      <View className="grow items-center justify-center gap-1 rounded-xl bg-card">
-        <Text variant="label" color={isToday ? 'accent-text' : 'ink'} maxFontSizeMultiplier={1.2}>
+      <View className="items-center rounded-xl bg-card pb-1.5 pt-1">
+        <Text variant="caption" maxFontSizeMultiplier={1.2}>
           {format.dateAs(day, { weekday: 'short' })}
         </Text>
-        <View className="h-2 flex-row gap-0.5">
+        <Text variant="label" color={isToday ? 'accent-text' : 'ink'} maxFontSizeMultiplier={1.2}>
+          {dayOfMonth(day)}
+        </Text>
+        <View className="h-1.5 flex-row gap-0.5">
           {slots.map((slot) => (
-            <View key={slot} className={`w-2 rounded-full border border-glass ${SLOT_COLORS[slot]}`} />
+            <View key={slot} className={`w-1.5 rounded-full ${DOT_COLORS[slot]}`} />
           ))}
         </View>
       </View>
@@ -82,7 +93,7 @@ export function WeekHeader({ monday, today, columns, onWeekChange, onDayPress }:
         <IconButton icon="chevron-right" label={t('grid.next')} onPress={() => turnBy(7)} />
       </View>
       <GestureDetector gesture={swipe}>
-        <View collapsable={false} className="flex-row px-0.5">
+        <View collapsable={false} className="flex-row">
           {columns.map((column) => (
             <DayButton
               key={column.day}

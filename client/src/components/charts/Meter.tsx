@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { clamp } from '../../core/clamp';
 
 const TONES = { accent: 'bg-accent', done: 'bg-done' };
 const MAX_PARTS = 20;
@@ -15,7 +16,7 @@ interface Props {
 /** A bar that is partly filled. Screen readers skip it, so say the figure beside it. */
 export function Meter({ share, tone = 'accent', parts = 1 }: Props): ReactNode {
   const count = parts <= MAX_PARTS ? parts : 1;
-  const fills = Array.from({ length: count }, (_, index) => Math.min(Math.max(share * count - index, 0), 1));
+  const fills = Array.from({ length: count }, (_, index) => clamp(share * count - index, 0, 1));
 
   return (
     <View aria-hidden className="flex-row gap-1">

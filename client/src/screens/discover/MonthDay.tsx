@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../core/format';
-import { today } from '../../core/wallClock';
+import { dayOfMonth, today } from '../../core/wallClock';
 
 const SIGNS = { workshop: 'rhombus', event: 'star' } as const;
 
@@ -74,10 +74,10 @@ export function MonthDay({ day, counts, isChosen, onPress }: Props): ReactNode {
     >
       <View className={`h-7 w-7 items-center justify-center rounded-full ${isChosen ? 'bg-accent' : 'bg-card'}`}>
         <Text variant="label" color={isChosen ? 'on-accent' : restingColor} maxFontSizeMultiplier={1.2}>
-          {Number(day.slice(-2))}
+          {dayOfMonth(day)}
         </Text>
       </View>
-      <View className="h-4 min-w-8 flex-row overflow-hidden rounded">
+      <View className="h-4 w-10 flex-row overflow-hidden rounded">
         {marks.map((mark) => (
           <KindMark key={mark.kind} {...mark} />
         ))}

@@ -3,14 +3,18 @@ import { addLocalMonths, daysOfMonth, monthOf } from '@eightcount/contract/rules
 import type { CalendarDay } from '@eightcount/contract/schemas/discover';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Card } from '../../components/layout/Card';
+import { GUTTER } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
+import { clamp } from '../../core/clamp';
 import { useFormat } from '../../core/format';
 import { today } from '../../core/wallClock';
 import { KindLegend, MonthDay } from './MonthDay';
+
+const FULL_WEEK_WIDTH = 7 * 48;
 
 interface Props {
   busyDays: CalendarDay[];
@@ -29,7 +33,7 @@ function MonthSwitcher({ chosenDay, onChoose }: Omit<Props, 'busyDays'>): ReactN
   }
 
   return (
-    <View className="flex-row items-center pl-3">
+    <View className="flex-row items-center pl-4 pr-1">
       <Text variant="strong" role="heading" aria-live="polite" className="flex-1">
         {format.dateAs(chosenDay, { month: 'long', year: 'numeric' })}
       </Text>
@@ -49,6 +53,9 @@ export function MonthGrid({ busyDays, chosenDay, onChoose }: Props): ReactNode {
   const format = useFormat();
   const days = daysOfMonth(monthOf(chosenDay));
   const mondays = [...new Set(days.map(mondayOf))];
+  // On a narrow phone the card takes from the page's gutter, so that each day stays a thumb wide.
+  const { width } = useWindowDimensions();
+  const margin = clamp((width - FULL_WEEK_WIDTH) / 2, 0, GUTTER);
 
   function renderDay(day: string): ReactNode {
     if (!days.includes(day)) return <View key={day} className="flex-1" />;
@@ -57,21 +64,23 @@ export function MonthGrid({ busyDays, chosenDay, onChoose }: Props): ReactNode {
   }
 
   return (
-    <Card className="px-1 pb-3">
-      <MonthSwitcher chosenDay={chosenDay} onChoose={onChoose} />
-      <View aria-hidden className="flex-row pb-1">
-        {weekFrom(mondayOf(chosenDay)).map((day) => (
-          <Text key={day} variant="caption" maxFontSizeMultiplier={1.2} className="flex-1 text-center">
-            {format.dateAs(day, { weekday: 'short' })}
-          </Text>
-        ))}
-      </View>
-      {mondays.map((monday) => (
-        <View key={monday} className="flex-row">
-          {weekFrom(monday).map(renderDay)}
+    <View style={{ marginHorizontal: margin - GUTTER }}>
+      <Card className="pb-3">
+        <MonthSwitcher chosenDay={chosenDay} onChoose={onChoose} />
+        <View aria-hidden className="flex-row pb-1">
+          {weekFrom(mondayOf(chosenDay)).map((day) => (
+            <Text key={day} variant="caption" maxFontSizeMultiplier={1.2} className="flex-1 text-center">
+              {format.dateAs(day, { weekday: 'short' })}
+            </Text>
+          ))}
         </View>
-      ))}
-      <KindLegend />
-    </Card>
+        {mondays.map((monday) => (
+          <View key={monday} className="flex-row">
+            {weekFrom(monday).map(renderDay)}
+          </View>
+        ))}
+        <KindLegend />
+      </Card>
+    </View>
   );
 }

@@ -1,4 +1,5 @@
 import { MIN_LOOP_SEC, TEMPO_RANGE, type Counts } from '@eightcount/contract/schemas/training';
+import { clamp } from '../../../core/clamp';
 import { fitLoop, type Span } from './loop';
 
 const MIN_TAPS = 4;
@@ -70,7 +71,7 @@ export function addTap(taps: number[], second: number): number[] {
 }
 
 export function clampTempo(bpm: number): number {
-  return Math.max(TEMPO_RANGE.minBpm, Math.min(bpm, TEMPO_RANGE.maxBpm));
+  return clamp(bpm, TEMPO_RANGE.minBpm, TEMPO_RANGE.maxBpm);
 }
 
 /** Whole beats a minute, from the line that fits the taps best, or null while they are too few. */

@@ -1,4 +1,5 @@
 import { MIN_LOOP_SEC } from '@eightcount/contract/schemas/training';
+import { clamp } from '../../../core/clamp';
 
 export const STEP_SEC = 2;
 export const NUDGE_SEC = 0.1;
@@ -13,7 +14,7 @@ export type Marker = keyof Span;
 
 /** Also rounds to milliseconds, which is what Android seeks by, so that sums of tenths stay exact. */
 export function clampSec(second: number, min: number, max: number): number {
-  return Math.max(min, Math.min(Math.round(second * 1000) / 1000, max));
+  return clamp(Math.round(second * 1000) / 1000, min, max);
 }
 
 /** The nearest loop that is long enough and lies within the video. */

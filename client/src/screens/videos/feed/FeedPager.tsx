@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PullToRefresh } from '../../../components/feedback/PullToRefresh';
+import { clamp } from '../../../core/clamp';
 import { useIsInSight } from '../../../core/inSight';
 import { FeedCard } from './FeedCard';
 
@@ -35,7 +36,7 @@ export function FeedPager({ videos, index, onIndexChange, onRefresh }: Props): R
   const [firstIndex] = useState(index);
 
   function followScroll(offset: number): void {
-    onIndexChange(Math.min(Math.max(Math.round(offset / height), 0), videos.length - 1));
+    onIndexChange(clamp(Math.round(offset / height), 0, videos.length - 1));
   }
 
   return (

@@ -14,7 +14,7 @@ export function CodeInput({
   onChange(code: string): void;
 }): ReactNode {
   return (
-    <View className="w-full max-w-96 self-center">
+    <View className="min-h-12 w-full max-w-96 justify-center self-center">
       <View aria-hidden className="flex-row gap-2">
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View

@@ -71,7 +71,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, isTall = !scroll
               <IconButton icon="close" label={t('close')} onPress={onClose} />
             </View>
             {scrolls ? <Content>{children}</Content> : <View className="flex-1">{children}</View>}
-            {footer && <View className="gap-2 px-4 pb-3 pt-1">{footer}</View>}
+            {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
           </View>
         </KeyboardAvoidingView>
         {/* A modal covers the app's own toasts. */}

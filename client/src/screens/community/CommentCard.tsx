@@ -52,20 +52,20 @@ export function CommentCard({ comment, onMenu, onReply }: Props): ReactNode {
       <View className="flex-row items-center gap-2.5 pt-1">
         <Avatar name={author.displayName} url={author.avatarUrl} size={36} />
         <View className="flex-1">
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {author.displayName}
           </Text>
-          <Text variant="detail">{dateOf(written) === today() ? format.time(written) : format.date(written)}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="detail">{dateOf(written) === today() ? format.time(written) : format.date(written)}</Text>
+            {comment.isByCreator && <Badge tone="event" label={t('comments.creator')} />}
+          </View>
         </View>
-        <View className="flex-row items-center">
-          {comment.isByCreator && <Badge tone="event" label={t('comments.creator')} />}
-          <IconButton
-            icon="dots-vertical"
-            size={22}
-            label={t('comments.menu', { name: author.displayName })}
-            onPress={() => onMenu(comment)}
-          />
-        </View>
+        <IconButton
+          icon="dots-vertical"
+          size={22}
+          label={t('comments.menu', { name: author.displayName })}
+          onPress={() => onMenu(comment)}
+        />
       </View>
       <Text className="pr-4 pt-1">{comment.text}</Text>
       <View className="min-h-2 flex-row flex-wrap items-center gap-x-3 pt-1">

@@ -27,6 +27,7 @@ export function VideoRow({ video, onPress, actions, footer, children }: Props): 
       <View className="flex-row">
         <Pressable
           role={onPress && 'button'}
+          disabled={!onPress}
           onPress={onPress}
           className="flex-1 flex-row gap-3 py-3 pl-3 active:opacity-70"
         >

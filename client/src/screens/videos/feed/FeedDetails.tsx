@@ -45,7 +45,7 @@ function Author({ video }: { video: Video }): ReactNode {
       className="min-h-12 shrink flex-row items-center gap-2 active:opacity-60"
     >
       <Avatar name={name} url={pictureUrl} size={36} />
-      <Text variant="strong" numberOfLines={1} className="shrink">
+      <Text variant="strong" numberOfLines={2} className="shrink">
         {name}
       </Text>
     </Pressable>

@@ -64,6 +64,11 @@ export function createHands(page: Page, demo: Demo, language: string, folder: st
         .getByRole('textbox', { name: new RegExp(`^(${patternOf(label)})$`) })
         .last()
         .fill(text),
+    async scrollDown(points) {
+      // In the gutter, no input or map takes the wheel.
+      await page.mouse.move(8, 300);
+      await page.mouse.wheel(0, points);
+    },
     async shoot(name) {
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });

@@ -9,6 +9,7 @@ export interface Hands {
   /** Presses the first visible control with this name or, failing that, whose name contains it. */
   tap(...names: string[]): Promise<void>;
   type(label: string, text: string): Promise<void>;
+  scrollDown(points: number): Promise<void>;
   /** Saves the screen in light and dark. */
   shoot(name: string): Promise<void>;
 }

@@ -5,17 +5,13 @@ import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { addLocalDays, mondayOf } from '@eightcount/contract/rules/localDates';
 import { toWallClock } from '@eightcount/server/src/core/time';
 import type { Demo } from '../../demo/seed';
-import type { Hands, Scene } from '../scene';
+import { postVideo } from '../../demo/videos';
+import type { Scene } from '../scene';
 
-async function scrollDown({ page }: Hands): Promise<void> {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 650);
-}
-
-/** Three workshops at once on the Sunday of next week, which the grid shows as one count. */
+/** Four workshops at once on the Sunday of next week, which the grid shows as one count. */
 async function scheduleCrowd({ studio, logins }: Demo): Promise<void> {
   const sunday = addLocalDays(mondayOf(toWallClock(new Date(), studio.timezone)), 13);
-  for (const level of ['beginner', 'intermediate', 'advanced'] as const) {
+  for (const level of ['beginner', 'intermediate', 'advanced', 'open'] as const) {
     await logins.owner.call(sessionRoutes.create, {
       params: { id: studio.id },
       body: {
@@ -38,7 +34,7 @@ export const discoverScenes: Scene[] = [
   {
     name: 'discover-nearby',
     as: 'dancer',
-    async play({ page, tap, type, shoot, demo }) {
+    async play({ tap, type, shoot, demo, page }) {
       await tap('Discover');
       await shoot('discover-denied');
       await page.context().grantPermissions(['geolocation']);
@@ -62,13 +58,13 @@ export const discoverScenes: Scene[] = [
   {
     name: 'discover-calendar',
     as: 'dancer',
-    async play({ page, tap, shoot, demo }) {
+    async play({ tap, shoot, demo, page }) {
       await scheduleCrowd(demo);
       await tap('Calendar');
       await shoot('discover-month');
       await tap('Week', 'Next week');
       await shoot('discover-week');
-      await page.getByRole('button', { name: /^3 / }).first().click();
+      await page.getByRole('button', { name: /^4 / }).first().click();
       await shoot('discover-slot');
     },
   },
@@ -79,17 +75,16 @@ export const discoverScenes: Scene[] = [
       const video = await logins.dancer.call(videoRoutes.get, { params: { id } });
       return linkPath('Session', video.sessionId ?? '');
     },
-    async play(hands) {
-      await hands.shoot('discover-session');
-      await scrollDown(hands);
-      await hands.shoot('discover-session-below');
+    async play({ scrollDown, shoot }) {
+      await shoot('discover-session');
+      await scrollDown(650);
+      await shoot('discover-session-below');
     },
   },
   {
     name: 'discover-profiles',
     as: 'moderator',
-    async play(hands) {
-      const { tap, shoot, demo } = hands;
+    async play({ tap, scrollDown, shoot, demo }) {
       for (const { id } of [demo.studio, demo.logins.teacher]) {
         await demo.logins.moderator.call(profileRoutes.follow, { params: { id } });
       }
@@ -99,11 +94,21 @@ export const discoverScenes: Scene[] = [
       await shoot('discover-teacher');
       await tap('Back', demo.studio.name);
       await shoot('discover-studio');
-      await scrollDown(hands);
-      await scrollDown(hands);
+      await scrollDown(1300);
       await shoot('discover-studio-below');
       await tap('See all sessions');
       await shoot('discover-all-sessions');
+    },
+  },
+  {
+    name: 'discover-all-videos',
+    as: 'dancer',
+    async play({ tap, shoot, demo }) {
+      const { teacher } = demo.logins;
+      const extraIds = [await postVideo('theo', teacher, []), await postVideo('theo', teacher, [])];
+      await tap('Me', 'Following', 'Theo Marchand', 'See all videos');
+      await shoot('discover-all-videos');
+      for (const id of extraIds) await teacher.call(videoRoutes.remove, { params: { id } });
     },
   },
 ];

@@ -56,11 +56,11 @@ export const doorScenes: Scene[] = [
     name: 'walk-in',
     as: 'owner',
     link: toDashboard,
-    async play({ tap, type, shoot, demo, page }) {
+    async play({ tap, type, scrollDown, shoot, demo }) {
       const workshop = demo.sessions.find(({ kind }) => kind === 'workshop');
       await tap('Clients', 'Mila Novak', workshop?.title ?? '');
       await shoot('door-roster-early');
-      await page.mouse.wheel(0, 2000);
+      await scrollDown(2000);
       await shoot('door-roster-waitlist');
       await tap('Add a walk-in');
       await shoot('door-walk-in');
@@ -72,10 +72,10 @@ export const doorScenes: Scene[] = [
   {
     name: 'progress',
     as: 'dancer',
-    async play({ tap, type, shoot, page }) {
+    async play({ tap, type, scrollDown, shoot }) {
       await tap('Me', 'Progress');
       await shoot('progress');
-      await page.mouse.wheel(0, 620);
+      await scrollDown(620);
       await shoot('progress-timeline');
       await tap('Edit note');
       await type('Note', 'The drop finally sits on the beat.');
@@ -94,16 +94,16 @@ export const doorScenes: Scene[] = [
     name: 'reports',
     as: 'owner',
     link: toDashboard,
-    async play({ tap, shoot, page }) {
+    async play({ tap, scrollDown, shoot }) {
       await tap('Export');
       await shoot('reports-export');
       await tap('Period', 'Other dates');
       await shoot('reports-export-dates');
       await tap('Back', 'Insights');
       await shoot('reports-insights');
-      await page.mouse.wheel(0, 620);
+      await scrollDown(620);
       await shoot('reports-classes');
-      await page.mouse.wheel(0, 2000);
+      await scrollDown(2000);
       await shoot('reports-dancers');
       await tap('Video insights');
       await shoot('reports-videos');

@@ -7,21 +7,15 @@ import { newSession } from '@eightcount/contract/schemas/sessions';
 import { studioFields } from '@eightcount/contract/schemas/studios';
 import { addMinutes } from 'date-fns';
 import type { Demo } from '../../demo/seed';
-import type { Hands, Scene } from '../scene';
+import type { Scene } from '../scene';
 
 const dashboard = ({ studio }: Demo): string => linkPath('Dashboard', studio.id);
-
-async function scrollDown({ page }: Hands): Promise<void> {
-  await page.mouse.move(8, 300);
-  await page.mouse.wheel(0, 2000);
-}
 
 export const studioScenes: Scene[] = [
   {
     name: 'new-studio',
     as: 'dancer',
-    async play(hands) {
-      const { tap, type, shoot } = hands;
+    async play({ tap, type, scrollDown, shoot }) {
       await tap('Me', 'Open a studio');
       await type('Studio name', 'Spreewerk Dance');
       await type('Address', 'Mühlenstraße 5, Berlin');
@@ -31,7 +25,7 @@ export const studioScenes: Scene[] = [
       await tap('Berlin', 'Place the pin');
       await shoot('studios-pin');
       await tap('Use this place');
-      await scrollDown(hands);
+      await scrollDown(2000);
       await shoot('studios-new-proposed');
       await tap('Currency');
       await type('Name or code', 'dollar');
@@ -51,10 +45,9 @@ export const studioScenes: Scene[] = [
     name: 'dashboard',
     as: 'owner',
     link: dashboard,
-    async play(hands) {
-      const { tap, shoot } = hands;
+    async play({ tap, scrollDown, shoot }) {
       await shoot('studios-dashboard');
-      await scrollDown(hands);
+      await scrollDown(2000);
       await shoot('studios-dashboard-menu');
       await tap('Studio details');
       await shoot('studios-details');
@@ -86,8 +79,7 @@ export const studioScenes: Scene[] = [
     name: 'schedule',
     as: 'owner',
     link: dashboard,
-    async play(hands) {
-      const { tap, shoot, page } = hands;
+    async play({ tap, scrollDown, shoot, page }) {
       await tap('Schedule');
       await shoot('studios-schedule');
       await tap('Next week');
@@ -100,7 +92,7 @@ export const studioScenes: Scene[] = [
       await tap('New session');
       await shoot('studios-session-new');
       await tap('Repeats weekly');
-      await scrollDown(hands);
+      await scrollDown(2000);
       await shoot('studios-session-new-end');
     },
   },

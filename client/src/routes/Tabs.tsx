@@ -44,6 +44,8 @@ export function Tabs(): ReactNode {
       tabBarActiveTintColor: colors.accent,
       tabBarInactiveTintColor: colors['ink-soft'],
       tabBarLabelPosition: 'below-icon',
+      // Five larger labels would run into each other.
+      tabBarAllowFontScaling: false,
       // On a narrow phone, a German label also needs the tab's padding.
       tabBarLabelStyle: { fontSize: 11, minWidth: tabWidth },
       tabBarStyle: { backgroundColor: colors.canvas, borderTopColor: colors.line, height: BAR_HEIGHT + bottom },

@@ -40,7 +40,7 @@ function Header({
   return (
     <View className={`min-h-14 flex-row items-center pr-1 ${hasBack ? 'pl-1' : 'pl-4'}`}>
       {hasBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack ?? navigation.goBack} />}
-      <Text variant={isTab ? 'title' : 'heading'} numberOfLines={1} className="flex-1 pr-2">
+      <Text variant={isTab ? 'title' : 'heading'} numberOfLines={1} maxFontSizeMultiplier={1.3} className="flex-1 pr-2">
         {title}
       </Text>
       {actions}

@@ -27,7 +27,7 @@ create index on videos (created_at, id) where status = 'ready';
 -- These two hold every column that Following filters by, so that it picks a page without reading the table.
 create index on videos (creator_id, created_at, id) include (status, studio_id, style_ids);
 create index on videos (studio_id, created_at, id) include (status, creator_id, style_ids) where studio_id is not null;
-create index on videos (session_id, created_at, id) where session_id is not null;
+create index on videos (session_id, created_at, id) include (status) where session_id is not null;
 
 -- The ready videos of each style, newest first. It stands in for an index: one on an array can't give an order.
 create table video_styles (

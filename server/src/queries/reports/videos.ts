@@ -11,12 +11,14 @@ interface VideoFiguresRow extends Pick<Row<'videos'>, 'id' | 'caption' | 'thumbK
   dancersPractised: number;
 }
 
+/** Names only what the indexes hold, so that no video outside the page is read. */
 function videosIn(scope: VideoScope): RawBuilder<unknown> {
-  if ('creatorId' in scope) return sql`select * from videos where creator_id = ${scope.creatorId}`;
+  const indexed = sql`videos.id, videos.created_at, videos.status`;
+  if ('creatorId' in scope) return sql`select ${indexed} from videos where creator_id = ${scope.creatorId}`;
   return sql`
-    select * from videos where studio_id = ${scope.studioId}
+    select ${indexed} from videos where studio_id = ${scope.studioId}
     union
-    select videos.* from sessions join videos on videos.session_id = sessions.id
+    select ${indexed} from sessions join videos on videos.session_id = sessions.id
     where sessions.studio_id = ${scope.studioId}
   `;
 }
@@ -33,10 +35,11 @@ export async function listVideoFigures(
       where status = 'ready' ${after ? sql`and (created_at, id) < (${after.at}, ${after.id})` : sql``}
       order by created_at desc, id desc limit ${limit}
     )
-    select page.id, page.caption, page.thumb_key, page.created_at, users.display_name as creator_name, counts.*,
+    select page.id, videos.caption, videos.thumb_key, page.created_at, users.display_name as creator_name, counts.*,
       (select count(distinct user_id)::int from progress_entries where video_id = page.id) as dancers_practised
     from page
-    join users on users.id = page.creator_id
+    join videos on videos.id = page.id
+    join users on users.id = videos.creator_id
     cross join lateral (
       select ${bookingCounts}
       from bookings join sessions on sessions.id = bookings.session_id

@@ -55,5 +55,14 @@ export default defineConfig(
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
+  {
+    files: ['{client,contract}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: "Metro would bundle all 300 of its modules. Import from 'date-fns/<function>'." },
+      ],
+    },
+  },
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
 );

@@ -1,4 +1,6 @@
-import { addHours, addMinutes, min } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { min } from 'date-fns/min';
 import type { SubscriptionStatus } from '../schemas/plans';
 
 interface Membership {

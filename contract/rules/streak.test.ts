@@ -1,4 +1,6 @@
-import { format, parseISO, subWeeks } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { subWeeks } from 'date-fns/subWeeks';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addLocalDays } from './localDates';

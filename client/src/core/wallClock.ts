@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 /** A moment with the offset of the place where it happens. A session is one. */
 export interface PlacedTime {

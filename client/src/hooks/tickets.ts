@@ -1,7 +1,7 @@
 import type { Booking } from '@eightcount/contract/schemas/bookings';
 import type { Page } from '@eightcount/contract/schemas/common';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
-import { compareAsc } from 'date-fns';
+import { compareAsc } from 'date-fns/compareAsc';
 import { bookingService } from '../services/bookings';
 import { useAllPages } from './allPages';
 import { keyOf, useData, usePagedData, type Data, type PagedData } from './serverData';

@@ -1,7 +1,7 @@
 import { doorRoutes } from '@eightcount/contract/routes/door';
 import type { Booking } from '@eightcount/contract/schemas/bookings';
 import type { Session } from '@eightcount/contract/schemas/sessions';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { ApiClient } from '../../apiClient';
 import { bookFree } from './bookings';
 import { aPerson } from './people';

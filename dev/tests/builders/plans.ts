@@ -1,7 +1,7 @@
 import { billingRoutes } from '@eightcount/contract/routes/billing';
 import { planRoutes } from '@eightcount/contract/routes/plans';
 import type { NewPlan, Subscription } from '@eightcount/contract/schemas/plans';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { testRoutes, vendorRoutes } from '../../routes';
 import { aPerson, aVisitor, type TestPerson } from './people';
 import { runJobs, setServerTime } from './server';

@@ -2,7 +2,7 @@ import { sessionRoutes } from '@eightcount/contract/routes/sessions';
 import { studioRoutes } from '@eightcount/contract/routes/studios';
 import type { NewSession, Session, SessionCancellation, SessionEdit } from '@eightcount/contract/schemas/sessions';
 import type { NewStudio } from '@eightcount/contract/schemas/studios';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { aPerson, type TestPerson } from './people';
 
 export async function aStudio({ owner, ...fields }: Partial<NewStudio> & { owner?: TestPerson } = {}) {

@@ -5,7 +5,7 @@ import { videoService } from '@eightcount/client/src/services/videos';
 import { videoRoutes } from '@eightcount/contract/routes/videos';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { aPerson } from '../builders/people';
 import { follow } from '../builders/profiles';
 import { runJobs, setServerTime } from '../builders/server';

@@ -3,7 +3,7 @@ import { linkUrl } from '@eightcount/contract/links';
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { bookByCard, bookFree, cancelBooking, joinWaitlist } from '../builders/bookings';
 import { aPerson, somePeople } from '../builders/people';
 import { runJobs, setServerTime } from '../builders/server';

@@ -1,5 +1,5 @@
 import { CODE_LENGTH, CODE_RESEND_AFTER_SEC } from '@eightcount/contract/schemas/auth';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';

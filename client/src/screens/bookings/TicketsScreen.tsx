@@ -1,6 +1,6 @@
 import type { Booking } from '@eightcount/contract/schemas/bookings';
 import { useNavigation } from '@react-navigation/native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,6 +1,6 @@
 import { linkUrl } from '@eightcount/contract/links';
 import type { Session } from '@eightcount/contract/schemas/sessions';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { useTranslation } from 'react-i18next';
 import { showFailure, showToast } from '../../core/toast';
 import type { CalendarEvent } from '../../ports/calendar';

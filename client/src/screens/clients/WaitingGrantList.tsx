@@ -1,5 +1,5 @@
 import type { WaitingGrant } from '@eightcount/contract/schemas/clients';
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { Session } from '@eightcount/contract/schemas/sessions';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

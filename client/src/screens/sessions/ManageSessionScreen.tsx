@@ -1,6 +1,6 @@
 import type { Session } from '@eightcount/contract/schemas/sessions';
 import { useNavigation } from '@react-navigation/native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';

@@ -1,7 +1,7 @@
 import { DOOR_OPENS_BEFORE_MIN } from '@eightcount/contract/rules/checkIn';
 import type { Session } from '@eightcount/contract/schemas/sessions';
 import { useNavigation } from '@react-navigation/native';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';

@@ -13,7 +13,6 @@ import { testRoutes } from '../routes';
 import { emptyBooks } from './billingProvider.fake';
 import { createDatabaseIfMissing, databaseUrl } from './databases';
 import { createDevServer, runRecurringJobs, type DevServer } from './devServer';
-import { freePort } from './freePort';
 
 export interface TestServer extends DevServer {
   url: string;
@@ -72,14 +71,12 @@ function testEndpoints(server: DevServer): Endpoint[] {
 /** A dev server on a free loopback port, with a database and a media folder of its own. */
 export async function startTestServer(database: string, template?: string): Promise<TestServer> {
   await createDatabaseIfMissing(database, template);
-  const port = await freePort();
-  const url = `http://127.0.0.1:${port}`;
   const mediaDir = await mkdtemp(path.join(tmpdir(), 'eightcount-media-'));
 
   const server = await createDevServer({
     DATABASE_URL: databaseUrl(database),
-    PUBLIC_URL: url,
-    PORT: String(port),
+    PUBLIC_URL: 'http://127.0.0.1',
+    PORT: '0',
     MEDIA_DIR: mediaDir,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
   });
@@ -87,6 +84,9 @@ export async function startTestServer(database: string, template?: string): Prom
   // A test process that is busy compiling wouldn't notice that its idle connection was closed.
   server.api.server.keepAliveTimeout = 0;
   await server.listen();
+  // Only now is the port known, which media links must name.
+  const url = server.api.listeningOrigin;
+  server.context.settings.PUBLIC_URL = url;
 
   return {
     ...server,

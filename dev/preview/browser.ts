@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { SetupError } from '@eightcount/server/src/config/settings';
@@ -28,7 +29,9 @@ function findChromium(): string {
 export async function exportPreview(): Promise<void> {
   const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const command = ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIR];
-  await promisify(execFile)('npx', command, { cwd: DEV_DIR, env });
+  // Left to itself, Metro uses only one of two cores.
+  const workers = ['--max-workers', String(availableParallelism())];
+  await promisify(execFile)('npx', [...command, ...workers], { cwd: DEV_DIR, env });
 }
 
 /** Serves the exported preview on loopback, and starts a headless Chromium for it. */

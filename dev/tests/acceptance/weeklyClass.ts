@@ -1,10 +1,7 @@
 import { addLocalDays, mondayOf } from '@eightcount/contract/rules/localDates';
 import { addLocalWeeks } from '@eightcount/contract/rules/schedule';
 import { today } from '@eightcount/client/src/core/wallClock';
-import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { aPerson } from '../builders/people';
-import { openApp, switchTo } from '../support/app';
 import { findControl, findText, pickDateOrTime, tap, type } from '../support/hands';
 
 const NEXT_TUESDAY = addLocalDays(mondayOf(today()), 8);
@@ -12,7 +9,7 @@ const EIGHT_TUESDAYS = Array.from({ length: 8 }, (_, week) => addLocalWeeks(NEXT
 
 const inWords = (day) => `Tue,? ${Number(day.slice(-2))} \\w+`;
 
-async function openStudioInBerlin() {
+export async function openStudioInBerlin() {
   await tap('Me', 'Open a studio');
   await type('Studio name', 'Studio Nord');
   await type('Address', 'Torstraße 1, Berlin');
@@ -23,7 +20,7 @@ async function openStudioInBerlin() {
   await tap('Use this place', 'Open studio');
 }
 
-async function scheduleWeeklyClass() {
+export async function scheduleWeeklyClass() {
   await tap('New session');
   await type('Title', 'House Foundations');
   await tap('Style', 'House', 'Repeats weekly');
@@ -35,7 +32,7 @@ async function scheduleWeeklyClass() {
   await findText('8 dates scheduled');
 }
 
-async function findEachInMonthView() {
+export async function findEachInMonthView() {
   let month = today().slice(0, 7);
   for (const day of EIGHT_TUESDAYS) {
     if (!day.startsWith(month)) await tap('Next month');
@@ -44,25 +41,10 @@ async function findEachInMonthView() {
   }
 }
 
-async function findEachInWeekView() {
+export async function findEachInWeekView() {
   await tap('Week', 'Today');
   for (const day of EIGHT_TUESDAYS) {
     await tap('Next week');
     await findControl(new RegExp(`^House Foundations, ${inWords(day)}, 19:00$`));
   }
 }
-
-test('check 2: a new owner’s weekly class, with 2 spots at 15.00, is on the calendar for eight weeks', async () => {
-  openApp({ as: await aPerson() });
-  await openStudioInBerlin();
-  await scheduleWeeklyClass();
-
-  await switchTo(await aPerson());
-  await tap('Calendar');
-
-  await findEachInMonthView();
-  await findEachInWeekView();
-  await tap(/^House Foundations/);
-  expect(await findText(/2 spots left/)).toBeOnTheScreen();
-  expect(await findText(/€15\.00/)).toBeOnTheScreen();
-});

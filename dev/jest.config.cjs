@@ -11,6 +11,8 @@ function project(platform, folders) {
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind))',
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+      // Already compiled.
+      '/node_modules/react-native-(svg|screens|gesture-handler)/lib/commonjs/.*\\.js$',
     ],
   };
 }

@@ -6,6 +6,7 @@ import { endpoint, type Endpoint } from '@eightcount/server/src/api/endpoint';
 import { issueToken } from '@eightcount/server/src/controllers/auth/tokens';
 import { presentUser } from '@eightcount/server/src/controllers/users/present';
 import { jobs } from '@eightcount/server/src/jobs';
+import type { Job } from '@eightcount/server/src/jobs/job';
 import { runBatch } from '@eightcount/server/src/jobs/worker';
 import { findOrInsertUser } from '@eightcount/server/src/queries/users/users';
 import { sql } from 'kysely';
@@ -21,6 +22,13 @@ export interface TestServer extends DevServer {
   reset(): Promise<void>;
 }
 
+/** One look at all queues is far cheaper than a fetch from each. */
+async function jobsWithWork({ context }: DevServer): Promise<Job[]> {
+  const waiting = sql<{ name: string }>`select distinct name from pgboss.job where state < 'active'`;
+  const { rows } = await waiting.execute(context.db);
+  return jobs.filter((job) => !job.everySec && rows.some(({ name }) => name === job.queue.name));
+}
+
 async function runJobs(server: DevServer): Promise<void> {
   const { context, boss } = server;
   await sql`update pgboss.job set start_after = now() where state = 'retry'`.execute(context.db);
@@ -29,7 +37,7 @@ async function runJobs(server: DevServer): Promise<void> {
   let ran: number;
   do {
     ran = 0;
-    for (const job of jobs) if (!job.everySec) ran += await runBatch(context, boss, job);
+    for (const job of await jobsWithWork(server)) ran += await runBatch(context, boss, job);
   } while (ran > 0);
 }
 

@@ -1,4 +1,5 @@
 const { subscribe, unsubscribe } = require('node:diagnostics_channel');
+const { Session } = require('node:inspector/promises');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
 const NETWORK_CLASSES = [
@@ -13,6 +14,14 @@ const NETWORK_CLASSES = [
   'URL',
   'URLSearchParams',
 ];
+
+/** A process takes a fifth of a second to exit for each gigabyte. Unlike `gc()`, this also empties V8's caches. */
+async function giveMemoryBack() {
+  const inspector = new Session();
+  inspector.connect();
+  await inspector.post('HeapProfiler.collectGarbage');
+  inspector.disconnect();
+}
 
 /**
  * A phone ends an app's timers and connections with its process. Here the process is a worker that lives on, and Jest
@@ -47,7 +56,6 @@ module.exports = class extends ReactNativeEnvironment {
     unsubscribe('net.client.socket', this.noteSocket);
     for (const socket of this.sockets) socket.unref();
     await super.teardown();
-    // Left to itself, a worker gathers gigabytes of garbage, which take long to give back.
-    globalThis.gc?.();
+    await giveMemoryBack();
   }
 };
